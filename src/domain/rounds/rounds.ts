@@ -1,0 +1,104 @@
+import { type CalendarDate, MIN_CALENDAR_DATE } from '../calendarDate';
+import type { AscentIndex } from '../days/ascentIndex';
+import type { DaySummary } from '../days/dayOut';
+import type { PeakList } from '../lists/peakList';
+import type { RoundStart } from '../records/logRecord';
+
+export type RoundState = 'open' | 'complete' | 'closed';
+
+type RoundBoundary = Pick<RoundStart, 'number' | 'startedOn' | 'startedAt'>;
+
+export interface Round {
+  number: number;
+  /** `MIN_CALENDAR_DATE` for round 1, which is never displayed; display `firstAscentOn`. */
+  startedOn: CalendarDate;
+  firstAscentOn: CalendarDate | null;
+  completedOn: CalendarDate | null;
+  state: RoundState;
+  climbedCount: number;
+  totalCount: number;
+  /** The first day within the round's window on which each climbed member was climbed. */
+  firstDayByPeakId: ReadonlyMap<string, DaySummary>;
+}
+
+export interface ListProgress {
+  list: PeakList;
+  /** In ascending order of number; never empty. */
+  rounds: readonly Round[];
+  currentRound: Round;
+}
+
+const FIRST_BOUNDARY: RoundBoundary = { number: 1, startedOn: MIN_CALENDAR_DATE, startedAt: null };
+
+function compareStartTimes(a: RoundBoundary, b: RoundBoundary): number {
+  if (a.startedOn !== b.startedOn) return a.startedOn < b.startedOn ? -1 : 1;
+  return (a.startedAt ?? 0) - (b.startedAt ?? 0);
+}
+
+/** Keeps the earliest start of each round number, since two devices can start the same round. */
+function listBoundaries(roundStarts: readonly RoundStart[]): RoundBoundary[] {
+  return [FIRST_BOUNDARY, ...roundStarts]
+    .sort((a, b) => a.number - b.number || compareStartTimes(a, b))
+    .filter((boundary, index, sorted) => boundary.number !== sorted[index - 1]?.number);
+}
+
+function isAtOrAfter(day: DaySummary, { startedOn, startedAt }: RoundBoundary): boolean {
+  if (day.date !== startedOn) return day.date > startedOn;
+  return startedAt === null || day.createdAt >= startedAt;
+}
+
+/** Assigns `day` to exactly one round: the last one that it does not precede. */
+function findRoundIndex(day: DaySummary, boundaries: readonly RoundBoundary[]): number {
+  const nextIndex = boundaries.findIndex((boundary) => !isAtOrAfter(day, boundary));
+  return (nextIndex === -1 ? boundaries.length : nextIndex) - 1;
+}
+
+function summarizeRound(
+  { number, startedOn }: RoundBoundary,
+  firstDayByPeakId: ReadonlyMap<string, DaySummary>,
+  totalCount: number,
+  isLatest: boolean,
+): Round {
+  const dates = Array.from(firstDayByPeakId.values(), (day) => day.date).sort();
+  const isComplete = dates.length === totalCount;
+  const incompleteState = isLatest ? 'open' : 'closed';
+  return {
+    number,
+    startedOn,
+    firstAscentOn: dates[0] ?? null,
+    completedOn: isComplete ? (dates.at(-1) ?? null) : null,
+    state: isComplete ? 'complete' : incompleteState,
+    climbedCount: dates.length,
+    totalCount,
+    firstDayByPeakId,
+  };
+}
+
+/** Derives every round of `list` from the ascents. Round state is never stored or synced. */
+export function calculateListProgress(list: PeakList, ascents: AscentIndex): ListProgress {
+  const boundaries = listBoundaries(list.roundStarts);
+  const windows = boundaries.map((boundary) => ({
+    boundary,
+    firstDayByPeakId: new Map<string, DaySummary>(),
+  }));
+
+  for (const peakId of list.peakIds) {
+    for (const day of ascents.daysByPeakId.get(peakId) ?? []) {
+      const roundIndex = findRoundIndex(day, boundaries);
+      const firstDayByPeakId = windows[roundIndex]?.firstDayByPeakId;
+      if (!firstDayByPeakId?.has(peakId)) firstDayByPeakId?.set(peakId, day);
+      // Days are sorted, so every later ascent of this peak repeats it in the latest round.
+      if (roundIndex === windows.length - 1) break;
+    }
+  }
+
+  const rounds = windows.map(({ boundary, firstDayByPeakId }, index) =>
+    summarizeRound(boundary, firstDayByPeakId, list.peakIds.length, index === windows.length - 1),
+  );
+  return { list, rounds, currentRound: rounds[rounds.length - 1] as Round };
+}
+
+/** Rounds down, so that only a complete round shows 100. */
+export function calculatePercentComplete(round: Pick<Round, 'climbedCount' | 'totalCount'>) {
+  return Math.floor((round.climbedCount * 100) / round.totalCount);
+}
