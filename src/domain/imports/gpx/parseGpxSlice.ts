@@ -1,0 +1,80 @@
+import { type X2jOptions, XMLParser, XMLValidator } from 'fast-xml-parser';
+
+import type { Coordinates } from '../../catalog/types';
+import { GpxFileError } from './gpxErrors';
+import { REOPENED_ATTRIBUTE } from './xmlSlicer';
+
+export type GpxPointKind = 'trkpt' | 'wpt' | 'rtept';
+
+/** A coordinate that is absent or not a number is NaN. */
+export interface GpxPoint extends Coordinates {
+  kind: GpxPointKind;
+  timeText: string | undefined;
+}
+
+export interface GpxVisitor {
+  startSegment(): void;
+  visitPoint(point: GpxPoint): void;
+}
+
+type ElementName = GpxPointKind | 'gpx' | 'trk' | 'trkseg' | 'rte' | 'time';
+
+/** A node of fast-xml-parser's `preserveOrder` output. */
+interface XmlNode extends Partial<Record<ElementName, XmlNode[]>> {
+  ':@'?: Record<string, string | undefined>;
+  '#text'?: string;
+}
+
+const PARSER_OPTIONS: X2jOptions = {
+  preserveOrder: true,
+  removeNSPrefix: true,
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  parseTagValue: false,
+  processEntities: false,
+  jPath: false,
+  stopNodes: ['gpx.trk.trkseg.trkpt.extensions'],
+};
+
+function parseCoordinate(text: string | undefined): number {
+  // Some exporters format numbers with the device's decimal comma.
+  return text ? Number(text.replace(',', '.')) : NaN;
+}
+
+function readPoint(kind: GpxPointKind, node: XmlNode): GpxPoint {
+  return {
+    kind,
+    lat: parseCoordinate(node[':@']?.lat),
+    lon: parseCoordinate(node[':@']?.lon),
+    timeText: node[kind]?.find((child) => child.time)?.time?.[0]?.['#text'],
+  };
+}
+
+function visitNodes(nodes: readonly XmlNode[], visitor: GpxVisitor): void {
+  for (const node of nodes) {
+    if (node.trkpt) visitor.visitPoint(readPoint('trkpt', node));
+    else if (node.wpt) visitor.visitPoint(readPoint('wpt', node));
+    else if (node.rtept) visitor.visitPoint(readPoint('rtept', node));
+    else {
+      const children = node.gpx ?? node.trk ?? node.trkseg ?? node.rte;
+      if (!children) continue;
+      if (!node[':@']?.[REOPENED_ATTRIBUTE]) visitor.startSegment();
+      visitNodes(children, visitor);
+    }
+  }
+}
+
+function parseXml(xml: string): XmlNode[] {
+  const validation = XMLValidator.validate(xml);
+  if (validation !== true) throw new GpxFileError('malformed', validation.err.msg);
+  try {
+    return new XMLParser(PARSER_OPTIONS).parse(xml);
+  } catch (error) {
+    throw new GpxFileError('malformed', String(error));
+  }
+}
+
+/** Validates one slice from `XmlSlicer` and passes its points to `visitor` in document order. */
+export function parseGpxSlice(xml: string, visitor: GpxVisitor): void {
+  visitNodes(parseXml(xml), visitor);
+}
