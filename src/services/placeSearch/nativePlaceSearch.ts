@@ -1,0 +1,71 @@
+import { requireOptionalNativeModule } from 'expo';
+
+import type { NetworkMonitor } from '../networkMonitor';
+import { PlaceSearchError, type Place, type PlaceSearch } from './placeSearch';
+
+export const PLACE_SEARCH_TIMEOUT_MS = 15_000;
+
+/** A text field that the geocoder did not fill is an empty string. */
+export interface PlaceSnapshot {
+  name: string;
+  locality: string;
+  region: string;
+  country: string;
+  lat: number;
+  lon: number;
+}
+
+/** Implemented in modules/place-search. Rejects with the `code` `unavailable` or `failed`. */
+export interface PlaceSearchModule {
+  searchPlaces(query: string, languageTag: string): Promise<PlaceSnapshot[]>;
+}
+
+export function createNativePlaceSearch(
+  networkMonitor: NetworkMonitor,
+  nativeModule = requireOptionalNativeModule<PlaceSearchModule>('CairnbookPlaceSearch'),
+): PlaceSearch {
+  return {
+    async searchPlaces(query, languageTag) {
+      const trimmedQuery = query.trim();
+      if (trimmedQuery === '') return [];
+      if (!networkMonitor.isOnline()) throw new PlaceSearchError('offline', 'isOnline is false');
+      if (!nativeModule) {
+        throw new PlaceSearchError('unavailable', 'Module CairnbookPlaceSearch is not linked');
+      }
+      try {
+        const snapshots = await applyTimeout(nativeModule.searchPlaces(trimmedQuery, languageTag));
+        return snapshots.map(convertSnapshot).filter((place) => place.name !== '');
+      } catch (error) {
+        throw convertNativeError(error, networkMonitor.isOnline());
+      }
+    },
+  };
+}
+
+function applyTimeout<Value>(search: Promise<Value>): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    const timeoutId = setTimeout(
+      () => reject(new Error(`searchPlaces exceeded ${PLACE_SEARCH_TIMEOUT_MS} ms`)),
+      PLACE_SEARCH_TIMEOUT_MS,
+    );
+    search.then(resolve, reject).finally(() => clearTimeout(timeoutId));
+  });
+}
+
+function convertSnapshot({ name, locality, region, country, lat, lon }: PlaceSnapshot): Place {
+  return {
+    name: name || locality || region || country,
+    region: region || null,
+    country: country || null,
+    lat,
+    lon,
+  };
+}
+
+/** Geocoders report a rate limit as a network error, so only `isOnline` decides `offline`. */
+function convertNativeError(error: unknown, isOnline: boolean): PlaceSearchError {
+  if (error instanceof Error && 'code' in error && error.code === 'unavailable') {
+    return new PlaceSearchError('unavailable', error.message);
+  }
+  return new PlaceSearchError(isOnline ? 'failed' : 'offline', String(error));
+}
