@@ -1,0 +1,86 @@
+import type { Day, Locale, Month } from 'date-fns';
+import { format } from 'date-fns/format';
+
+import { createSearchKey } from '../../search/searchKey';
+import { DATE_LOCALES } from './dateLocales';
+
+// Full stops and apostrophes stay inside a word, as in "ม.ค." and "d’abril".
+const WORD_PATTERN = /\p{L}[\p{L}\p{M}.'’׳]*/gu;
+const DIGIT_PATTERN = /\p{Nd}/u;
+
+const MONTH_INDEXES: Month[] = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11];
+const WEEKDAY_INDEXES: Day[] = [0, 1, 2, 3, 4, 5, 6];
+const NAME_FORMS = [
+  { width: 'wide', context: 'formatting' },
+  { width: 'wide', context: 'standalone' },
+  { width: 'abbreviated', context: 'formatting' },
+  { width: 'abbreviated', context: 'standalone' },
+] as const;
+const SEPTEMBER = 9;
+const SAMPLE_DATE = new Date(2024, 5, 15, 12);
+const EXTRA_FILLER_WORDS = 'st nd rd th of the er года року r';
+
+interface DateVocabulary {
+  /** Null for a word that names different months in different languages, such as "listopad". */
+  monthsByWord: Map<string, number | null>;
+  /** Weekdays, ordinal suffixes and particles such as "de" and "年". */
+  fillerWords: Set<string>;
+}
+
+function splitWords(text: string): string[] {
+  return (text.match(WORD_PATTERN) ?? []).map(createSearchKey);
+}
+
+function addMonthNames({ localize }: Locale, { monthsByWord }: DateVocabulary): void {
+  for (const monthIndex of MONTH_INDEXES) {
+    for (const name of new Set(NAME_FORMS.map((form) => localize.month(monthIndex, form)))) {
+      const [word, ...otherWords] = splitWords(name);
+      if (word === undefined || otherWords.length > 0 || DIGIT_PATTERN.test(name)) continue;
+      const month = monthIndex + 1;
+      const isContested = monthsByWord.has(word) && monthsByWord.get(word) !== month;
+      monthsByWord.set(word, isContested ? null : month);
+    }
+  }
+}
+
+function addFillerWords(locale: Locale, { monthsByWord, fillerWords }: DateVocabulary): void {
+  const weekdayNames = WEEKDAY_INDEXES.flatMap((weekdayIndex) =>
+    NAME_FORMS.map((form) => locale.localize.day(weekdayIndex, form)),
+  );
+  const sampleWords = splitWords(format(SAMPLE_DATE, 'PPPP PP', { locale }));
+  [
+    ...[...new Set(weekdayNames)].flatMap(splitWords),
+    ...sampleWords.filter((word) => !monthsByWord.has(word)),
+  ].forEach((word) => fillerWords.add(word));
+}
+
+let cachedVocabulary: DateVocabulary | undefined;
+
+function getVocabulary(): DateVocabulary {
+  if (cachedVocabulary) return cachedVocabulary;
+  const vocabulary: DateVocabulary = {
+    monthsByWord: new Map([['sept', SEPTEMBER]]),
+    fillerWords: new Set(splitWords(EXTRA_FILLER_WORDS)),
+  };
+  for (const locale of DATE_LOCALES) {
+    addMonthNames(locale, vocabulary);
+    addFillerWords(locale, vocabulary);
+  }
+  cachedVocabulary = vocabulary;
+  return vocabulary;
+}
+
+/**
+ * Returns the month, from 1 to 12, that the words of `text` name, or 'none' when they name no
+ * month. Returns 'unreadable' for an unknown word, a contested month name or several months.
+ */
+export function findNamedMonth(text: string): number | 'none' | 'unreadable' {
+  const words = splitWords(text);
+  if (words.length === 0) return 'none';
+  const { monthsByWord, fillerWords } = getVocabulary();
+  const [word, ...otherWords] = words.filter((candidate) => !fillerWords.has(candidate));
+  if (otherWords.length > 0) return 'unreadable';
+  // A month name can also be a filler ("mar" is Tuesday in Spanish). A weekday precedes the month.
+  const monthWord = word ?? words.filter((candidate) => monthsByWord.has(candidate)).pop();
+  return monthWord === undefined ? 'none' : (monthsByWord.get(monthWord) ?? 'unreadable');
+}
