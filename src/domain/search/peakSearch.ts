@@ -90,19 +90,21 @@ export function searchPeaks(
   const queryKey = createSearchKey(query);
   if (queryKey === '') return [];
 
-  const matches: { peak: Peak; rank: number; preference: number }[] = [];
+  const peaksByRank = Object.values(MATCH_RANK).map((): Peak[] => []);
   for (const peak of peaks) {
     const rank = rankMatch(getPeakKeys(peak), queryKey);
-    if (rank === null) continue;
-    matches.push({ peak, rank, preference: preferredPeakIds.has(peak.id) ? 1 : 0 });
+    if (rank !== null) peaksByRank[rank]?.push(peak);
   }
-  return matches
-    .sort(
-      (a, b) => a.rank - b.rank || b.preference - a.preference || b.peak.heightM - a.peak.heightM,
-    )
-    .slice(0, maxResultCount)
-    .map(({ peak, rank }) => ({
-      peak,
-      matchedName: findMatchedName(peak, queryKey, rank, languageTag),
-    }));
+
+  const getPreference = (peak: Peak) => (preferredPeakIds.has(peak.id) ? 1 : 0);
+  const results: PeakSearchResult[] = [];
+  for (const [rank, rankPeaks] of peaksByRank.entries()) {
+    // One letter matches most of the catalogue, so ranks beyond the limit are never sorted.
+    if (results.length >= maxResultCount) break;
+    rankPeaks.sort((a, b) => getPreference(b) - getPreference(a) || b.heightM - a.heightM);
+    for (const peak of rankPeaks.slice(0, maxResultCount - results.length)) {
+      results.push({ peak, matchedName: findMatchedName(peak, queryKey, rank, languageTag) });
+    }
+  }
+  return results;
 }

@@ -1,7 +1,11 @@
 // Latin, Greek and Cyrillic accents, Hebrew points, Arabic vowel marks and the tatweel. The ranges
 // exclude kana voicing marks and Indic vowel signs, which distinguish words.
-const ACCENT_PATTERN = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|\u0640/g;
-const SEPARATOR_PATTERN = /[\s\-\u2010-\u2015.'‘’ʼʻ`´・]+/;
+const ACCENT_PATTERN =
+  /[\u0300-\u036f]|[\u0591-\u05bd]|[\u05bf\u05c1\u05c2\u05c7]|[\u064b-\u065f]|\u0640/g;
+// The soft hyphen, zero-width characters and direction marks.
+const INVISIBLE_PATTERN = /[\u00ad\u200b-\u200f]/g;
+// U+05BE and U+05F3 are the Hebrew hyphen and apostrophe; "=" is the folded Japanese double hyphen.
+const SEPARATOR_PATTERN = /[\s\-\u2010-\u2015\u05be\u05f3.'‘’ʼʻ`´・·=()/]+/;
 const VARIANT_LETTER_PATTERN = /[øłđßıςぁ-ゖヶ]/g;
 const NON_ASCII_PATTERN = /[^ -~]/;
 const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
@@ -30,6 +34,7 @@ function foldLetters(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENT_PATTERN, '')
+    .replace(INVISIBLE_PATTERN, '')
     .normalize('NFC')
     .replace(VARIANT_LETTER_PATTERN, replaceVariantLetter);
 }
