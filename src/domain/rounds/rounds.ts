@@ -60,7 +60,7 @@ function summarizeRound(
   isLatest: boolean,
 ): Round {
   const dates = Array.from(firstDayByPeakId.values(), (day) => day.date).sort();
-  const isComplete = dates.length === totalCount;
+  const isComplete = totalCount > 0 && dates.length === totalCount;
   const incompleteState = isLatest ? 'open' : 'closed';
   return {
     number,
@@ -100,5 +100,5 @@ export function calculateListProgress(list: PeakList, ascents: AscentIndex): Lis
 
 /** Rounds down, so that only a complete round shows 100. */
 export function calculatePercentComplete(round: Pick<Round, 'climbedCount' | 'totalCount'>) {
-  return Math.floor((round.climbedCount * 100) / round.totalCount);
+  return round.totalCount === 0 ? 0 : Math.floor((round.climbedCount * 100) / round.totalCount);
 }
