@@ -1,5 +1,4 @@
 import { addDays } from 'date-fns/addDays';
-import { isExists } from 'date-fns/isExists';
 import { lightFormat } from 'date-fns/lightFormat';
 
 /** A `YYYY-MM-DD` date with no time zone. String order equals chronological order. */
@@ -15,8 +14,10 @@ function splitCalendarDate(date: CalendarDate): [year: number, monthIndex: numbe
   return [getCalendarYear(date), Number(date.slice(5, 7)) - 1, Number(date.slice(8, 10))];
 }
 
+/** Does not depend on the device's time zone, which can have skipped a date that exists elsewhere. */
 export function isCalendarDate(text: string): boolean {
-  return CALENDAR_DATE_PATTERN.test(text) && isExists(...splitCalendarDate(text));
+  if (!CALENDAR_DATE_PATTERN.test(text)) return false;
+  return new Date(Date.UTC(...splitCalendarDate(text))).toISOString().startsWith(text);
 }
 
 export function getCalendarYear(date: CalendarDate): number {

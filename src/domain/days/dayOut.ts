@@ -54,5 +54,6 @@ export function compareDays(a: DaySummary, b: DaySummary): number {
 
 /** Returns the form in which companions that differ only by case compare equal. */
 export function createCompanionKey(companion: string): string {
-  return companion.toLowerCase();
+  // Upper case first, which unifies ß with ss and the Turkish ı with i.
+  return companion.normalize('NFC').toUpperCase().replace(/İ/g, 'I').toLowerCase();
 }

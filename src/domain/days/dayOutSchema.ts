@@ -26,7 +26,7 @@ const withCode = (code: DayOutErrorCode) => ({ error: code });
 
 export const calendarDateSchema = z
   .string()
-  .refine(isCalendarDate, withCode('dateInvalid'))
+  .refine(isCalendarDate, { ...withCode('dateInvalid'), abort: true })
   .refine((date) => date >= MIN_CALENDAR_DATE, withCode('dateTooEarly'));
 
 /** The rules that hold for every stored day. None of them depends on the current date. */
