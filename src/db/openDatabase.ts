@@ -39,7 +39,8 @@ export async function openDatabase(
     await migrateDatabase(database, migrations);
     return database;
   } catch (error) {
-    await database.close();
+    // A failure to close must not replace the error that explains why opening failed.
+    await database.close().catch(() => undefined);
     throw error;
   }
 }
