@@ -6,13 +6,14 @@ import { readSyncSummary, resetSyncState } from '@/db/syncRepository';
 import { calculateRetryDelayMs } from '@/domain/sync/retryDelay';
 import type { NetworkMonitor } from '@/services/networkMonitor';
 import { CloudError } from '@/services/sync/blobStore';
+import { hasCloudErrorCode } from '@/services/sync/syncStore';
 
 import { retrySetAsideBatches } from './recordSync';
 import { runSync, type SyncOutcome } from './runSync';
 import type { SyncDependencies, SyncHooks } from './syncContext';
 import { deriveSyncState, type SyncState, type SyncStateInputs } from './syncState';
 
-/** Commits within this delay of the first one share a run. */
+/** Commits that follow each other within this delay share a run. */
 export const COMMIT_SYNC_DELAY_MS = 2_000;
 
 export interface SyncControllerOptions extends SyncDependencies {
@@ -58,7 +59,10 @@ export function createSyncController(options: SyncControllerOptions): SyncContro
   let confirmedAccountId: string | null = null;
 
   const hooks: SyncHooks = {
-    onProgress: (progress) => updateState({ progress }),
+    onProgress(progress) {
+      updateState({ progress });
+      if (progress.phase === 'uploadingRecords') refreshSummaryInBackground();
+    },
     onPhotoArrived: (photoPath) => photoListeners.forEach((listener) => listener(photoPath)),
     shouldInterrupt: () => isRunRequested || !isStarted,
   };
@@ -71,6 +75,11 @@ export function createSyncController(options: SyncControllerOptions): SyncContro
 
   async function refreshSummary(): Promise<void> {
     updateState({ summary: await readSyncSummary(logStore.database) });
+  }
+
+  function refreshSummaryInBackground(): void {
+    // Every run reads the summary again and reports a database error as `failed`.
+    refreshSummary().catch(() => undefined);
   }
 
   function cancelTimer(): void {
@@ -143,10 +152,12 @@ export function createSyncController(options: SyncControllerOptions): SyncContro
 
   function handleCommit({ origin }: LogCommit): void {
     if (origin !== 'local') return;
-    // The next run reads the summary again and reports a database error as `failed`.
-    refreshSummary().catch(() => undefined);
-    // A pending timer is either an earlier commit's or a backoff, which a commit must not shorten.
-    if (timer === undefined) scheduleRun(COMMIT_SYNC_DELAY_MS);
+    refreshSummaryInBackground();
+    // A commit shortens a pending backoff, unless the cloud itself asked for the delay.
+    const { outcome } = inputs;
+    const isThrottled =
+      outcome?.status === 'failed' && hasCloudErrorCode(outcome.error, 'retryLater');
+    if (timer === undefined || !isThrottled) scheduleRun(COMMIT_SYNC_DELAY_MS);
   }
 
   function handleNetworkChange(): void {
