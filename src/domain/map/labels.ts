@@ -1,0 +1,89 @@
+import type { Peak } from '../catalog/types';
+import type { Viewport } from './camera';
+import { getMarkerDiameter, isOnScreen, type Marker, type PinMarker } from './markers';
+import { doBoundsIntersect, type WorldBounds } from './projection';
+
+/** A rectangle in screen pixels. */
+type Box = WorldBounds;
+
+export interface PinLabel {
+  key: string;
+  text: string;
+  /** The side of the pin on screen, in any layout direction. */
+  side: 'right' | 'left' | 'below' | 'above';
+  box: Box;
+}
+
+export const LABEL_FONT_SIZE = 12;
+export const LABEL_LINE_HEIGHT = 16;
+
+const MAX_LABEL_COUNT = 30;
+/** With more markers than this on screen, names would hide the pattern of the pins. */
+const MAX_LABELLED_MARKER_COUNT = 110;
+const MAX_LABEL_WIDTH = 220;
+const LABEL_GAP = 3;
+const NARROW_CHARACTER_EMS = 0.62;
+/** Kana, Han and Hangul, which are a full em wide, start at this code point. */
+const FIRST_WIDE_CODE_POINT = 0x2e80;
+
+function estimateTextWidth(text: string): number {
+  let emCount = 0.5;
+  for (let index = 0; index < text.length; index++) {
+    emCount += text.charCodeAt(index) >= FIRST_WIDE_CODE_POINT ? 1 : NARROW_CHARACTER_EMS;
+  }
+  return Math.min(MAX_LABEL_WIDTH, emCount * LABEL_FONT_SIZE);
+}
+
+function createBox(minX: number, minY: number, width: number, height: number): Box {
+  return { minX, minY, maxX: minX + width, maxY: minY + height };
+}
+
+function getMarkerBox(marker: Marker): Box {
+  const diameter = getMarkerDiameter(marker);
+  return createBox(marker.x - diameter / 2, marker.y - diameter / 2, diameter, diameter);
+}
+
+function listCandidateLabels(marker: PinMarker, text: string, fontScale: number): PinLabel[] {
+  const { key, x, y } = marker;
+  const width = estimateTextWidth(text) * fontScale;
+  const height = LABEL_LINE_HEIGHT * fontScale;
+  const offset = getMarkerDiameter(marker) / 2 + LABEL_GAP;
+  return [
+    { key, text, side: 'right', box: createBox(x + offset, y - height / 2, width, height) },
+    { key, text, side: 'left', box: createBox(x - offset - width, y - height / 2, width, height) },
+    { key, text, side: 'below', box: createBox(x - width / 2, y + offset, width, height) },
+    { key, text, side: 'above', box: createBox(x - width / 2, y - offset - height, width, height) },
+  ];
+}
+
+/** Names as many on-screen pins as fit without covering a marker or a name, highest peak first. */
+export function placeLabels(
+  markers: readonly Marker[],
+  viewport: Viewport,
+  getName: (peak: Peak) => string,
+  fontScale: number,
+): PinLabel[] {
+  const screenMarkers = markers.filter((marker) => isOnScreen(marker, viewport));
+  if (screenMarkers.length > MAX_LABELLED_MARKER_COUNT) return [];
+
+  const occupiedBoxes = screenMarkers.map(getMarkerBox);
+  const isUnobstructed = ({ box }: PinLabel) =>
+    box.minX >= 0 &&
+    box.maxX <= viewport.width &&
+    !occupiedBoxes.some((occupiedBox) => doBoundsIntersect(box, occupiedBox));
+  const pinMarkers = screenMarkers
+    .filter((marker) => marker.kind === 'pin')
+    .sort((a, b) => b.pin.peak.heightM - a.pin.peak.heightM);
+
+  const labels: PinLabel[] = [];
+  for (const marker of pinMarkers) {
+    const label = listCandidateLabels(marker, getName(marker.pin.peak), fontScale).find(
+      isUnobstructed,
+    );
+    if (!label) continue;
+    labels.push(label);
+    occupiedBoxes.push(label.box);
+    if (labels.length === MAX_LABEL_COUNT) break;
+  }
+  return labels;
+}
