@@ -36,6 +36,15 @@ const PARSER_OPTIONS: X2jOptions = {
   stopNodes: ['gpx.trk.trkseg.trkpt.extensions'],
 };
 
+// An element that holds only a number, such as an elevation or a heart rate, is well formed and
+// never read. With the indentation around them, these are a third or more of a recorded track.
+const NUMERIC_ELEMENT_PATTERN = /<(?!gpx>)([a-z][\w:]*)>-?[\d.]+<\/\1>/g;
+const INDENTATION_PATTERN = />\s+</g;
+
+function removeUnusedMarkup(xml: string): string {
+  return xml.replace(NUMERIC_ELEMENT_PATTERN, ' ').replace(INDENTATION_PATTERN, '><');
+}
+
 function parseCoordinate(text: string | undefined): number {
   // Some exporters format numbers with the device's decimal comma.
   return text ? Number(text.replace(',', '.')) : NaN;
@@ -76,5 +85,5 @@ function parseXml(xml: string): XmlNode[] {
 
 /** Validates one slice from `XmlSlicer` and passes its points to `visitor` in document order. */
 export function parseGpxSlice(xml: string, visitor: GpxVisitor): void {
-  visitNodes(parseXml(xml), visitor);
+  visitNodes(parseXml(removeUnusedMarkup(xml)), visitor);
 }

@@ -47,9 +47,9 @@ function createFormatter(timeZone: string): Intl.DateTimeFormat | null {
       minute: '2-digit',
       hourCycle: 'h23',
     });
-  } catch (error) {
-    if (error instanceof RangeError) return null;
-    throw error;
+  } catch {
+    // Hermes on Android reports an unknown zone as a Java exception, not always a RangeError.
+    return null;
   }
 }
 
@@ -68,6 +68,17 @@ function formatUtcTime(epochMs: number): SummitTime {
   return { date: isoText.slice(0, 10), localTime: isoText.slice(11, 16) };
 }
 
+/** The separators differ between engines, and iOS can impose the device's 12-hour setting. */
+function parseFormattedTime(text: string): SummitTime {
+  const [month, day, year, hourText, minute] = text.split(/\D+/);
+  const hoursPerCycle = /[AP]M/i.test(text) ? 12 : 24;
+  const hour = (Number(hourText) % hoursPerCycle) + (/PM/i.test(text) ? 12 : 0);
+  return {
+    date: `${year}-${month}-${day}`,
+    localTime: `${String(hour).padStart(2, '0')}:${minute}`,
+  };
+}
+
 /** Returns the date and time on a clock at `summit`. The device's time zone has no effect. */
 export function toSummitTime({ epochMs, format }: PointTime, summit: Coordinates): SummitTime {
   if (format === 'dateOnly') return { date: formatUtcTime(epochMs).date, localTime: null };
@@ -78,7 +89,5 @@ export function toSummitTime({ epochMs, format }: PointTime, summit: Coordinates
     const nauticalOffsetHours = Math.round(summit.lon / LONGITUDE_DEGREES_PER_HOUR);
     return formatUtcTime(epochMs + nauticalOffsetHours * millisecondsInHour);
   }
-  // The separators differ between engines; the order of the en-US fields does not.
-  const [month, day, year, hour, minute] = formatter.format(epochMs).split(/\D+/);
-  return { date: `${year}-${month}-${day}`, localTime: `${hour}:${minute}` };
+  return parseFormattedTime(formatter.format(epochMs));
 }
