@@ -1,4 +1,4 @@
-import { findBundleViolations, MAX_BYTECODE_BYTES } from './bundleRules';
+import { findBundleViolations, MAX_BUNDLE_BYTES } from './bundleRules';
 
 const SOURCES = [
   '/index.ts',
@@ -7,12 +7,12 @@ const SOURCES = [
 ];
 
 test('accepts production sources at the size limit', () => {
-  expect(findBundleViolations({ bytecodeBytes: MAX_BYTECODE_BYTES, sources: SOURCES })).toEqual([]);
+  expect(findBundleViolations({ sizeBytes: MAX_BUNDLE_BYTES, sources: SOURCES })).toEqual([]);
 });
 
-test('reports bytecode over the limit', () => {
+test('reports a bundle over the limit', () => {
   const violations = findBundleViolations({
-    bytecodeBytes: MAX_BYTECODE_BYTES + 1,
+    sizeBytes: MAX_BUNDLE_BYTES + 1,
     sources: SOURCES,
   });
   expect(violations).toEqual([expect.stringContaining('exceeds')]);
@@ -21,12 +21,12 @@ test('reports bytecode over the limit', () => {
 test.each(['/dev/billing.fake.ts', '/src/testing/builders.ts', '/src/sync/testing/phones.ts'])(
   'reports %s',
   (source) => {
-    const violations = findBundleViolations({ bytecodeBytes: 1, sources: [...SOURCES, source] });
+    const violations = findBundleViolations({ sizeBytes: 1, sources: [...SOURCES, source] });
     expect(violations).toEqual([expect.stringContaining(source)]);
   },
 );
 
 test('reports a source map whose paths it does not recognize', () => {
-  const violations = findBundleViolations({ bytecodeBytes: 1, sources: ['/home/app/index.ts'] });
+  const violations = findBundleViolations({ sizeBytes: 1, sources: ['/home/app/index.ts'] });
   expect(violations).toEqual([expect.stringContaining('does not list')]);
 });

@@ -1,25 +1,23 @@
-export const MAX_BYTECODE_BYTES = 10_000_000;
+export const MAX_BUNDLE_BYTES = 10_000_000;
 
 // Source maps list paths from the project root, with a leading slash.
 const ENTRY_SOURCE = '/index.ts';
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev\/|(src|modules)\/(.+\/)?testing\/)/;
 
 export interface Bundle {
-  bytecodeBytes: number;
+  sizeBytes: number;
   sources: string[];
 }
 
 /** Returns one message for each way in which `bundle` is unfit for release. */
-export function findBundleViolations({ bytecodeBytes, sources }: Bundle): string[] {
+export function findBundleViolations({ sizeBytes, sources }: Bundle): string[] {
   const violations = sources
     .filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source))
     .map((source) => `source ${source} is development code`);
   // Without this, a change in the format of the paths would let development code through.
   if (!sources.includes(ENTRY_SOURCE)) violations.push(`sources does not list ${ENTRY_SOURCE}`);
-  if (bytecodeBytes > MAX_BYTECODE_BYTES) {
-    violations.push(
-      `bytecodeBytes ${bytecodeBytes} exceeds MAX_BYTECODE_BYTES ${MAX_BYTECODE_BYTES}`,
-    );
+  if (sizeBytes > MAX_BUNDLE_BYTES) {
+    violations.push(`sizeBytes ${sizeBytes} exceeds MAX_BUNDLE_BYTES ${MAX_BUNDLE_BYTES}`);
   }
   return violations;
 }
