@@ -17,7 +17,8 @@ const NAME_FORMS = [
   { width: 'abbreviated', context: 'standalone' },
 ] as const;
 const SEPTEMBER = 9;
-const SAMPLE_DATE = new Date(2024, 5, 15, 12);
+const SAMPLE_YEAR = 2024;
+const SAMPLE_DAY = 15;
 const EXTRA_FILLER_WORDS = 'st nd rd th of the er года року r';
 
 interface DateVocabulary {
@@ -31,27 +32,42 @@ function splitWords(text: string): string[] {
   return (text.match(WORD_PATTERN) ?? []).map(createSearchKey);
 }
 
-function addMonthNames({ localize }: Locale, { monthsByWord }: DateVocabulary): void {
+function addMonthWord(word: string, monthIndex: Month, { monthsByWord }: DateVocabulary): void {
+  const month = monthIndex + 1;
+  const isContested = monthsByWord.has(word) && monthsByWord.get(word) !== month;
+  monthsByWord.set(word, isContested ? null : month);
+}
+
+function addMonthNames({ localize }: Locale, vocabulary: DateVocabulary): void {
   for (const monthIndex of MONTH_INDEXES) {
     for (const name of new Set(NAME_FORMS.map((form) => localize.month(monthIndex, form)))) {
       const [word, ...otherWords] = splitWords(name);
       if (word === undefined || otherWords.length > 0 || DIGIT_PATTERN.test(name)) continue;
-      const month = monthIndex + 1;
-      const isContested = monthsByWord.has(word) && monthsByWord.get(word) !== month;
-      monthsByWord.set(word, isContested ? null : month);
+      addMonthWord(word, monthIndex, vocabulary);
     }
   }
 }
 
-function addFillerWords(locale: Locale, { monthsByWord, fillerWords }: DateVocabulary): void {
-  const weekdayNames = WEEKDAY_INDEXES.flatMap((weekdayIndex) =>
-    NAME_FORMS.map((form) => locale.localize.day(weekdayIndex, form)),
+function addWeekdayNames({ localize }: Locale, { fillerWords }: DateVocabulary): void {
+  const names = WEEKDAY_INDEXES.flatMap((weekdayIndex) =>
+    NAME_FORMS.map((form) => localize.day(weekdayIndex, form)),
   );
-  const sampleWords = splitWords(format(SAMPLE_DATE, 'PPPP PP', { locale }));
-  [
-    ...[...new Set(weekdayNames)].flatMap(splitWords),
-    ...sampleWords.filter((word) => !monthsByWord.has(word)),
-  ].forEach((word) => fillerWords.add(word));
+  [...new Set(names)].flatMap(splitWords).forEach((word) => fillerWords.add(word));
+}
+
+/** A word in the long dates of several months is a filler. Any other is an inflected month name. */
+function addLongDateWords(locale: Locale, vocabulary: DateVocabulary): void {
+  const wordsByMonthIndex = MONTH_INDEXES.map((monthIndex) =>
+    splitWords(format(new Date(SAMPLE_YEAR, monthIndex, SAMPLE_DAY), 'PPP', { locale })),
+  );
+  for (const monthIndex of MONTH_INDEXES) {
+    const words = wordsByMonthIndex[monthIndex] ?? [];
+    for (const word of words) {
+      const monthCount = wordsByMonthIndex.filter((others) => others.includes(word)).length;
+      if (monthCount > 1) vocabulary.fillerWords.add(word);
+      else addMonthWord(word, monthIndex, vocabulary);
+    }
+  }
 }
 
 let cachedVocabulary: DateVocabulary | undefined;
@@ -64,7 +80,8 @@ function getVocabulary(): DateVocabulary {
   };
   for (const locale of DATE_LOCALES) {
     addMonthNames(locale, vocabulary);
-    addFillerWords(locale, vocabulary);
+    addWeekdayNames(locale, vocabulary);
+    addLongDateWords(locale, vocabulary);
   }
   cachedVocabulary = vocabulary;
   return vocabulary;
