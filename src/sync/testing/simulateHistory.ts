@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { setImmediate } from 'node:timers/promises';
 
 import { listReferencedPhotoPaths } from '@/db/dayOutRepository';
 import { resetSyncState } from '@/db/syncRepository';
@@ -189,5 +190,7 @@ export async function simulateHistory(seed: number): Promise<void> {
     throw new Error(`history with seed ${seed} failed: ${String(error)}`, { cause: error });
   } finally {
     for (const device of [...devices, restoredDevice]) await device.database.close();
+    // The SQLite driver frees its statements only between turns of the event loop.
+    await setImmediate();
   }
 }
