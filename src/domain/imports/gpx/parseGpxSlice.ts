@@ -45,6 +45,14 @@ function removeUnusedMarkup(xml: string): string {
   return xml.replace(NUMERIC_ELEMENT_PATTERN, ' ').replace(INDENTATION_PATTERN, '><');
 }
 
+const SECTION_PATTERN = /<!--[^]*?-->|<!\[CDATA\[[^]*?\]\]>|<\?[^]*?\?>/g;
+
+/** XMLParser reads past the end of a processing instruction that holds an unpaired quote. */
+function removeProcessingInstructions(xml: string): string {
+  if (!xml.includes('<?')) return xml;
+  return xml.replace(SECTION_PATTERN, (section) => (section.startsWith('<?') ? '' : section));
+}
+
 function parseCoordinate(text: string | undefined): number {
   // Some exporters format numbers with the device's decimal comma.
   return text ? Number(text.replace(',', '.')) : NaN;
@@ -77,7 +85,7 @@ function parseXml(xml: string): XmlNode[] {
   const validation = XMLValidator.validate(xml);
   if (validation !== true) throw new GpxFileError('malformed', validation.err.msg);
   try {
-    return new XMLParser(PARSER_OPTIONS).parse(xml);
+    return new XMLParser(PARSER_OPTIONS).parse(removeProcessingInstructions(xml));
   } catch (error) {
     throw new GpxFileError('malformed', String(error));
   }

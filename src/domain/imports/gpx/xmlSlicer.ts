@@ -20,12 +20,17 @@ interface SliceBoundary {
   openNames: readonly string[];
 }
 
+interface BoundarySearch {
+  boundary: SliceBoundary;
+  endsInsideMarkup: boolean;
+}
+
 /** Returns the index after the comment, CDATA section or declaration, or -1 if it is incomplete. */
-function findSectionEnd(text: string, startIndex: number): number {
+function findSectionEnd(text: string, startIndex: number, isInProlog: boolean): number {
   const section = DELIMITED_SECTIONS.find(({ opening }) => text.startsWith(opening, startIndex));
   if (!section) {
     DECLARATION_PATTERN.lastIndex = startIndex;
-    return DECLARATION_PATTERN.test(text) ? DECLARATION_PATTERN.lastIndex : -1;
+    return isInProlog && DECLARATION_PATTERN.test(text) ? DECLARATION_PATTERN.lastIndex : -1;
   }
   const closingIndex = text.indexOf(section.closing, startIndex + section.opening.length);
   return closingIndex === -1 ? -1 : closingIndex + section.closing.length;
@@ -42,7 +47,7 @@ function matchStartTag(text: string, startIndex: number) {
 }
 
 /** Finds the last start tag in `text` that is inside the root element and outside every point. */
-function findLastBoundary(text: string, initialOpenNames: readonly string[]): SliceBoundary {
+function findLastBoundary(text: string, initialOpenNames: readonly string[]): BoundarySearch {
   const openNames = [...initialOpenNames];
   let boundary: SliceBoundary = { index: 0, openNames: initialOpenNames };
   let hasRoot = openNames.length > 0;
@@ -56,13 +61,13 @@ function findLastBoundary(text: string, initialOpenNames: readonly string[]): Sl
       continue;
     }
     if (marker === '!' || marker === '?') {
-      index = findSectionEnd(text, index);
-      if (index === -1) break;
+      index = findSectionEnd(text, index, !hasRoot);
+      if (index === -1) return { boundary, endsInsideMarkup: true };
       continue;
     }
 
     const tag = matchStartTag(text, index);
-    if (!tag) break;
+    if (!tag) return { boundary, endsInsideMarkup: true };
     const depth = openNames.length + 1;
     if (depth === 1) {
       if (hasRoot) throw new GpxFileError('malformed', `second root element <${tag.name}>`);
@@ -82,7 +87,7 @@ function findLastBoundary(text: string, initialOpenNames: readonly string[]): Sl
     if (text[tag.endIndex - 2] !== '/') openNames.push(tag.name);
     index = tag.endIndex;
   }
-  return boundary;
+  return { boundary, endsInsideMarkup: false };
 }
 
 /**
@@ -108,7 +113,10 @@ export class XmlSlicer {
         throw new GpxFileError('notGpx', `first character is ${JSON.stringify(text[0])}, not "<"`);
       }
     }
-    const boundary = findLastBoundary(text, this.openNames);
+    const { boundary, endsInsideMarkup } = findLastBoundary(text, this.openNames);
+    if (isLastChunk && endsInsideMarkup) {
+      throw new GpxFileError('malformed', 'a tag, comment or CDATA section is not closed');
+    }
     const startTags = this.openNames.map((name) => `<${name} ${REOPENED_ATTRIBUTE}="true">`);
     if (isLastChunk) return startTags.join('') + text;
 
