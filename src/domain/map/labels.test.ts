@@ -1,0 +1,54 @@
+import fc from 'fast-check';
+
+import type { Viewport } from './camera';
+import { placeLabels } from './labels';
+import { layOutMarkers } from './markers';
+import { groupPinsByRegion } from './pinRegions';
+import type { Pin } from './pins';
+import { doBoundsIntersect } from './projection';
+import {
+  ALL_LIST_PINS,
+  buildPin,
+  createRangeArbitrary,
+  fitViewport,
+  selectBuiltInPins,
+  viewportArbitrary,
+} from './testing/mapFixtures';
+
+function labelPins(pins: Pin[], viewport: Viewport = fitViewport(pins), fontScale = 1) {
+  const markers = layOutMarkers(groupPinsByRegion(pins), viewport, null);
+  return placeLabels(markers, viewport, (peak) => peak.defaultName, fontScale);
+}
+
+describe('placeLabels', () => {
+  it('never overlaps two names, at any text size', () => {
+    fc.assert(
+      fc.property(viewportArbitrary, createRangeArbitrary(1, 2), (viewport, fontScale) => {
+        const boxes = labelPins(ALL_LIST_PINS, viewport, fontScale).map((label) => label.box);
+        return boxes.every((a, index) =>
+          boxes.slice(index + 1).every((b) => !doBoundsIntersect(a, b)),
+        );
+      }),
+    );
+  });
+
+  it('gives the higher of two peaks the first choice of side', () => {
+    const pins = [
+      buildPin({ defaultName: 'Lower', heightM: 900 }),
+      buildPin({ defaultName: 'Higher' }),
+    ];
+    expect(labelPins(pins)).toMatchObject([
+      { text: 'Higher', side: 'right' },
+      { text: 'Lower', side: 'left' },
+    ]);
+  });
+
+  it('turns a name inward at the edge of the screen', () => {
+    const pins = [buildPin({ lon: -5 }), buildPin({ lon: -4, heightM: 900 })];
+    expect(labelPins(pins).map((label) => label.side)).toEqual(['right', 'left']);
+  });
+
+  it('shows no names while all the Munros are on screen', () => {
+    expect(labelPins(selectBuiltInPins(['munros']))).toEqual([]);
+  });
+});
