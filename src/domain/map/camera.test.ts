@@ -128,7 +128,7 @@ describe('isRedrawNeeded', () => {
     ['a drag within the overscan', panCamera(REGIONAL_CAMERA, 100, -200), false],
     ['a drag beyond the overscan', panCamera(REGIONAL_CAMERA, 130, 0), true],
     ['a small zoom', { ...REGIONAL_CAMERA, zoom: 7.5 }, false],
-    ['zooming in by more than a level', { ...REGIONAL_CAMERA, zoom: 8.1 }, true],
+    ['zooming in by two levels', { ...REGIONAL_CAMERA, zoom: 9 }, true],
     ['zooming out past the overscan', { ...REGIONAL_CAMERA, zoom: 6 }, true],
   ])('decides on %s', (_, camera, expected) => {
     expect(isRedrawNeeded(REGIONAL_CAMERA, createViewport(camera))).toBe(expected);

@@ -35,6 +35,7 @@ export const WORLD_CAMERA: Camera = { x: 0.5, y: 0.45, zoom: 1 };
 export const OVERSCAN_RATIO = 0.3;
 
 const WORLD_SIZE_AT_ZOOM_0 = 256;
+const MAX_LAYER_SCALE = 2.5;
 
 export function getWorldSize(zoom: number): number {
   'worklet';
@@ -150,8 +151,18 @@ export function isRedrawNeeded(drawn: Camera, { camera, width, height }: Viewpor
   const [{ translateX }, { translateY }, { scale }] = calculateLayerTransform(drawn, camera);
   const marginRatio = (0.5 + OVERSCAN_RATIO) * scale - 0.5;
   return (
-    scale > 2 ||
+    scale > MAX_LAYER_SCALE ||
     Math.abs(translateX) > width * marginRatio ||
     Math.abs(translateY) > height * marginRatio
+  );
+}
+
+/** Returns how far apart two cameras are: in zoom levels or in screens, whichever is greater. */
+export function calculateCameraDistance(from: Camera, { camera, width, height }: Viewport): number {
+  const [{ translateX }, { translateY }] = calculateLayerTransform(from, camera);
+  return Math.max(
+    Math.abs(camera.zoom - from.zoom),
+    Math.abs(translateX) / width,
+    Math.abs(translateY) / height,
   );
 }

@@ -14,9 +14,8 @@ export interface PinLabel {
   box: Box;
 }
 
-export const LABEL_FONT_SIZE = 12;
-export const LABEL_LINE_HEIGHT = 16;
-
+const LABEL_FONT_SIZE = 12;
+const LABEL_LINE_HEIGHT = 17;
 const MAX_LABEL_COUNT = 30;
 /** With more markers than this on screen, names would hide the pattern of the pins. */
 const MAX_LABELLED_MARKER_COUNT = 110;

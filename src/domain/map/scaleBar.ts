@@ -12,7 +12,7 @@ export interface ScaleBar {
   width: number;
 }
 
-export const MAX_SCALE_BAR_WIDTH = 110;
+export const MAX_SCALE_BAR_WIDTH = 90;
 
 const METRES_PER_UNIT: Record<DistanceUnit, number> = {
   m: 1,

@@ -2,13 +2,12 @@ import { useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { type MapPressEvent, Marker as NativeMarker } from 'react-native-maps';
 
-import { toScreenPoint } from '@/domain/map/camera';
+import type { Marker } from '@/domain/map/markers';
 import { projectCoordinates, unprojectPoint } from '@/domain/map/projection';
 
 import { convertCameraToRegion, convertRegionToCamera } from './mapRegion';
 import { getMarkerImage } from './markerImages';
 import type { TileMapProps } from './tileMap';
-import type { Marker } from '@/domain/map/markers';
 
 const MOVE_DURATION_MS = 300;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -48,8 +47,7 @@ export function NativeTileMap(props: TileMapProps) {
 
   function handlePress({ nativeEvent: { action, coordinate } }: MapPressEvent) {
     if (action === 'marker-press') return;
-    const point = projectCoordinates({ lat: coordinate.latitude, lon: coordinate.longitude });
-    onMapPress(toScreenPoint(point, { camera, ...size }));
+    onMapPress(projectCoordinates({ lat: coordinate.latitude, lon: coordinate.longitude }));
   }
 
   return (

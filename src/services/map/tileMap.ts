@@ -1,5 +1,6 @@
-import type { Camera, ScreenPoint, Size } from '@/domain/map/camera';
+import type { Camera, Size } from '@/domain/map/camera';
 import type { Marker } from '@/domain/map/markers';
+import type { WorldPoint } from '@/domain/map/projection';
 
 /** A request to move the map. Each new object moves it once, even to an equal camera. */
 export interface CameraMove {
@@ -17,8 +18,7 @@ export interface MapSurfaceProps {
   getMarkerLabel: (marker: Marker) => string;
   onCameraChange: (camera: Camera) => void;
   onMarkerPress: (marker: Marker) => void;
-  /** `point` is relative to `camera`. */
-  onMapPress: (point: ScreenPoint) => void;
+  onMapPress: (point: WorldPoint) => void;
 }
 
 /** The platform's own map, which needs a connection. */
