@@ -16,7 +16,8 @@ const NAME_FORMS = [
   { width: 'abbreviated', context: 'formatting' },
   { width: 'abbreviated', context: 'standalone' },
 ] as const;
-const SEPTEMBER = 9;
+/** Abbreviations that spreadsheets write and date-fns does not. */
+const EXTRA_MONTHS_BY_WORD = { mrz: 3, sept: 9 };
 const SAMPLE_YEAR = 2024;
 const SAMPLE_DAY = 15;
 const EXTRA_FILLER_WORDS = 'st nd rd th of the er года року r';
@@ -75,7 +76,7 @@ let cachedVocabulary: DateVocabulary | undefined;
 function getVocabulary(): DateVocabulary {
   if (cachedVocabulary) return cachedVocabulary;
   const vocabulary: DateVocabulary = {
-    monthsByWord: new Map([['sept', SEPTEMBER]]),
+    monthsByWord: new Map(Object.entries(EXTRA_MONTHS_BY_WORD)),
     fillerWords: new Set(splitWords(EXTRA_FILLER_WORDS)),
   };
   for (const locale of DATE_LOCALES) {

@@ -85,6 +85,12 @@ describe('readCsvTable', () => {
     expect(detectedMapping).toEqual({ date: 0, peak: 1, height: 2 });
   });
 
+  it('recognises the export after a spreadsheet respells its header', async () => {
+    const headerLine = 'Date;Peak;Height M;Lists;Weather;Temperature C;Companions;Notes';
+
+    expect((await readTable(`${headerLine}\n2024-06-15;Dom`)).isAppExport).toBe(true);
+  });
+
   it('prefers a peak header to a generic name header', async () => {
     expect((await readTable('Name,Date,Summit\na,b,c')).detectedMapping.peak).toBe(2);
   });

@@ -7,7 +7,7 @@ import { parseRows } from './parseRows';
 import { visitInSlices, yieldOrCancel } from './slicedWork';
 import { detectColumnMapping, findTableStart, hasText } from './tableLayout';
 import type { CsvRow, CsvTable, IgnoredRow } from './types';
-import { isTotalsLabel } from './vocabulary';
+import { createTermKey, isTotalsLabel } from './vocabulary';
 
 export const MAX_CSV_BYTES = 10 * 1024 * 1024;
 export const MAX_CSV_ROW_COUNT = 50_000;
@@ -55,7 +55,8 @@ function findIgnoreReason({ cells }: CsvRow, headers: readonly string[]) {
 }
 
 function isExportHeader(headers: readonly string[]): boolean {
-  return CSV_EXPORT_COLUMNS.every((column) => headers.includes(column));
+  const headerKeys = new Set(headers.map(createTermKey));
+  return CSV_EXPORT_COLUMNS.every((column) => headerKeys.has(createTermKey(column)));
 }
 
 /** Reads `file` into a table. Rejects with `CsvFileError` or `ImportCancelledError`. */

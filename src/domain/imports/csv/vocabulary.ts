@@ -69,7 +69,8 @@ const UNIT_SUFFIX_PATTERN = /[\s_,/°]+(in\s)?(m|ft|metres|meters|feet|c|f|celsi
 /** No term is longer, so longer text needs no key. */
 const MAX_TERM_LENGTH = 60;
 
-function createTermKey(text: string): string {
+/** Returns the form in which two spellings of a header or another term compare equal. */
+export function createTermKey(text: string): string {
   return createSearchKey(text.replace(PUNCTUATION_PATTERN, ''));
 }
 
