@@ -4,8 +4,8 @@ import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { findBundleViolations, type Bundle } from './checkBundles/bundleRules';
+import { EXPO_CLI_PATH, OFFLINE_EXPO_ENVIRONMENT, REPOSITORY_ROOT } from './expoCli';
 
-const REPOSITORY_ROOT = join(__dirname, '..');
 const OUTPUT_DIRECTORY = join(REPOSITORY_ROOT, 'output/bundles');
 const PLATFORMS = ['ios', 'android'] as const;
 // The Linux build of the Hermes compiler runs only on x64.
@@ -20,21 +20,11 @@ interface ExportMetadata {
 function exportBundles(): void {
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   const bytecodeArguments = CAN_COMPILE_BYTECODE ? [] : ['--no-bytecode'];
+  const outputArguments = ['--source-maps', '--output-dir', OUTPUT_DIRECTORY];
   execFileSync(
-    join(REPOSITORY_ROOT, 'node_modules/.bin/expo'),
-    [
-      'export',
-      ...platformArguments,
-      ...bytecodeArguments,
-      '--source-maps',
-      '--output-dir',
-      OUTPUT_DIRECTORY,
-    ],
-    {
-      cwd: REPOSITORY_ROOT,
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-      stdio: 'inherit',
-    },
+    process.execPath,
+    [EXPO_CLI_PATH, 'export', ...platformArguments, ...bytecodeArguments, ...outputArguments],
+    { cwd: REPOSITORY_ROOT, env: OFFLINE_EXPO_ENVIRONMENT, stdio: 'inherit' },
   );
 }
 

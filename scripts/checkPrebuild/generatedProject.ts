@@ -2,7 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 
-const REPOSITORY_ROOT = join(__dirname, '../..');
+import { OFFLINE_EXPO_ENVIRONMENT, REPOSITORY_ROOT } from '../expoCli';
+
 const PREBUILD_INPUT_PATHS = [
   'app.config.ts',
   'package.json',
@@ -16,8 +17,7 @@ const PREBUILD_INPUT_PATHS = [
 
 // Prebuild only writes these values into project files; nothing is requested.
 const PRODUCTION_ENVIRONMENT = {
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
+  ...OFFLINE_EXPO_ENVIRONMENT,
   EAS_BUILD_PROFILE: 'production',
   PRIVACY_URL: 'https://example.com/privacy',
   TERMS_URL: 'https://example.com/terms',
@@ -52,7 +52,7 @@ interface ReactNativeListing {
 function runPackageBinary(directory: string, binaryName: string, args: string[]): string {
   return execFileSync(join(REPOSITORY_ROOT, 'node_modules/.bin', binaryName), args, {
     cwd: directory,
-    env: { ...process.env, ...PRODUCTION_ENVIRONMENT },
+    env: PRODUCTION_ENVIRONMENT,
     encoding: 'utf8',
     stdio: ['ignore', 'pipe', 'inherit'],
   });
