@@ -63,10 +63,9 @@ export function clipShapes(shapes: readonly Shape[], bounds: WorldBounds, kind: 
     [bounds.minX * CLIP_SCALE, bounds.minY * CLIP_SCALE],
     [bounds.maxX * CLIP_SCALE, bounds.maxY * CLIP_SCALE],
   ]);
-  return traceShapes(
-    { type: kind === 'ring' ? 'Polygon' : 'MultiLineString', coordinates },
-    projection,
-  );
+  const geometry: GeoPermissibleObjects =
+    kind === 'ring' ? { type: 'Polygon', coordinates } : { type: 'MultiLineString', coordinates };
+  return traceShapes(geometry, projection);
 }
 
 /** Rounds the corners of a ring by one pass of Chaikin's algorithm, cutting at most `maxCut`. */

@@ -1,0 +1,90 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { ClimbedMark } from '@/components/shared/ClimbedMark';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { FOCUS_DELAY_MS } from '@/components/ui/Overlay';
+import type { Pin } from '@/domain/map/pins';
+import { useIsReduceMotionEnabled } from '@/hooks/device';
+import { openPeak, useOpenLogDay } from '@/hooks/navigation';
+import { useFormatter, useServices } from '@/hooks/runtime';
+import { useFloatingShadow } from '@/theme/colors';
+
+const ENTERING_ANIMATION = FadeInDown.duration(180);
+
+interface SelectedPeakCardProps {
+  pin: Pin;
+  /** True when an unclimbed pin means only that the peak is still to do in the current round. */
+  isRoundFiltered: boolean;
+  onClose(): void;
+}
+
+/** The card that floats over the map for the selected pin. It takes screen reader focus. */
+export function SelectedPeakCard({
+  pin: { peak, climbedOn },
+  isRoundFiltered,
+  onClose,
+}: SelectedPeakCardProps) {
+  const { t } = useTranslation();
+  const { getName, formatCalendarDate, formatHeight } = useFormatter();
+  const { accessibilityMonitor } = useServices();
+  const isReduceMotionEnabled = useIsReduceMotionEnabled();
+  const shadow = useFloatingShadow();
+  const openLogDay = useOpenLogDay();
+  const headingRef = useRef<View>(null);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => {
+      if (headingRef.current) accessibilityMonitor.focusView(headingRef.current);
+    }, FOCUS_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [accessibilityMonitor, peak.id]);
+
+  const unclimbedText = isRoundFiltered ? t('map.card.notThisRound') : t('peak.notClimbed');
+  return (
+    <Animated.View entering={isReduceMotionEnabled ? undefined : ENTERING_ANIMATION}>
+      <View className="mx-3 mt-3 rounded-card" style={shadow} onAccessibilityEscape={onClose}>
+        <Card contourPatternIndex={0} className="gap-3 p-4 pt-3">
+          <View className="flex-row items-center gap-3">
+            <ClimbedMark state={climbedOn ? 'climbed' : 'unclimbed'} />
+            <View ref={headingRef} accessible role="heading" className="flex-1">
+              <AppText variant="title" numberOfLines={3}>
+                {getName(peak)}
+              </AppText>
+              <View className="flex-row flex-wrap items-baseline gap-x-3">
+                <AppText
+                  variant="small"
+                  color={climbedOn ? 'primary' : 'textMuted'}
+                  className="shrink"
+                >
+                  {climbedOn
+                    ? t('map.card.climbedOn', { date: formatCalendarDate(climbedOn) })
+                    : unclimbedText}
+                </AppText>
+                <AppText variant="data">{formatHeight(peak.heightM)}</AppText>
+              </View>
+            </View>
+            <View className="-me-2 self-start">
+              <IconButton variant="plain" icon={X} label={t('common.close')} onPress={onClose} />
+            </View>
+          </View>
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label={t('logDay.title')}
+              onPress={() => openLogDay([peak.id])}
+            />
+            <Button label={t('map.card.viewPeak')} onPress={() => openPeak(peak.id)} />
+          </ButtonRow>
+        </Card>
+      </View>
+    </Animated.View>
+  );
+}

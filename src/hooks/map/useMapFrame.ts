@@ -1,0 +1,42 @@
+import { useMemo, useState } from 'react';
+import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { MapInsets, Size } from '@/domain/map/camera';
+
+import { useIsLargeText } from '../device';
+
+const FILTER_BAR_CLEARANCE = { regular: 126, large: 170 };
+const PEAK_CARD_CLEARANCE = { regular: 170, large: 260 };
+const CONTROLS_CLEARANCE = 90;
+const EDGE_CLEARANCE = 32;
+
+/** The size of the map, and the margins that its controls cover with and without the peak card. */
+export function useMapFrame() {
+  const windowSize = useWindowDimensions();
+  const safeAreaTop = useSafeAreaInsets().top;
+  const textSize = useIsLargeText() ? 'large' : 'regular';
+  // The window's size stands in until the first layout, so that the first frame has a map.
+  const [size, setSize] = useState<Size>({ width: windowSize.width, height: windowSize.height });
+
+  const [insets, cardInsets] = useMemo((): [MapInsets, MapInsets] => {
+    const top = safeAreaTop + FILTER_BAR_CLEARANCE[textSize];
+    const createInsets = (bottom: number) => ({
+      top,
+      bottom: Math.min(bottom, size.height - top),
+      horizontal: EDGE_CLEARANCE,
+    });
+    return [
+      createInsets(CONTROLS_CLEARANCE),
+      createInsets(CONTROLS_CLEARANCE + PEAK_CARD_CLEARANCE[textSize]),
+    ];
+  }, [safeAreaTop, textSize, size.height]);
+
+  function onLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const { width, height } = nativeEvent.layout;
+    const isHidden = width === 0 || height === 0;
+    if (!isHidden && (width !== size.width || height !== size.height)) setSize({ width, height });
+  }
+
+  return { size, insets, cardInsets, onLayout };
+}

@@ -1,0 +1,47 @@
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Marker } from '@/domain/map/markers';
+import type { Pin } from '@/domain/map/pins';
+
+import { useFormatter } from '../runtime';
+
+/** Returns a function that gives a pin's announcement, such as "Ben Nevis, climbed, 2 May 2025". */
+export function usePinLabel(): (pin: Pin) => string {
+  const { t } = useTranslation();
+  const { getName, formatCalendarDate } = useFormatter();
+  return useCallback(
+    ({ peak, climbedOn }) =>
+      climbedOn === null
+        ? t('map.pin.unclimbed', { name: getName(peak) })
+        : t('map.pin.climbed', {
+            name: getName(peak),
+            date: formatCalendarDate(climbedOn, 'long'),
+          }),
+    [t, getName, formatCalendarDate],
+  );
+}
+
+export function useMarkerLabel(): (marker: Marker) => string {
+  const { t } = useTranslation();
+  const { getName } = useFormatter();
+  const getPinLabel = usePinLabel();
+  return useMemo(() => {
+    // Formatting hundreds of dates on every redraw would cost more than the layout does.
+    const labelsByPin = new WeakMap<Pin, string>();
+    return (marker) => {
+      if (marker.kind === 'cluster') {
+        const { pins } = marker.cluster;
+        const { peak } = pins.reduce((a, b) => (b.peak.heightM > a.peak.heightM ? b : a));
+        return t('map.cluster', {
+          count: pins.length,
+          climbedCount: marker.climbedCount,
+          name: getName(peak),
+        });
+      }
+      const label = labelsByPin.get(marker.pin) ?? getPinLabel(marker.pin);
+      labelsByPin.set(marker.pin, label);
+      return label;
+    };
+  }, [t, getName, getPinLabel]);
+}
