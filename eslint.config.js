@@ -77,6 +77,11 @@ module.exports = defineConfig([
           selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
           message: 'Colours are defined in src/theme/colors.json.',
         },
+        {
+          selector:
+            'JSXAttribute[name.name=/(^|-|[a-z])([lL]abel|title|message|placeholder)$/] > Literal[value=/[A-Za-z]/]',
+          message: 'Text for users comes from the locale files.',
+        },
       ],
     },
   },
@@ -84,17 +89,7 @@ module.exports = defineConfig([
     files: ['{app,src}/**/*.tsx'],
     ignores: TEST_FILES,
     plugins: { i18next: i18nextPlugin },
-    rules: {
-      'i18next/no-literal-string': [
-        'error',
-        {
-          mode: 'jsx-only',
-          'jsx-attributes': {
-            include: ['label', 'title', 'message', 'placeholder', 'accessibilityLabel'],
-          },
-        },
-      ],
-    },
+    rules: { 'i18next/no-literal-string': 'error' },
   },
   restrictImports(PRODUCTION_FILES, []),
   restrictImports(['src/{hooks,store,i18n,theme}/**'], ['components']),

@@ -1,0 +1,39 @@
+import type { Ref } from 'react';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
+
+import { useFormatter } from '@/hooks/runtime';
+import { usePalette } from '@/theme/colors';
+import { getFontStyle, TYPOGRAPHY } from '@/theme/fonts';
+
+/** The keyboard with digits, a decimal separator and a minus sign. The iOS number pads have no minus. */
+export const SIGNED_DECIMAL_KEYBOARD =
+  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+export interface AppTextInputProps extends Omit<TextInputProps, 'style' | 'value'> {
+  /** The accessible name. */
+  label: string;
+  value: string;
+  ref?: Ref<TextInput>;
+}
+
+/** A bare input in the app's type. TextField and SearchField put a frame around it. */
+export function AppTextInput({ label, className = '', ...inputProps }: AppTextInputProps) {
+  const palette = usePalette();
+  const { direction } = useFormatter();
+  return (
+    <TextInput
+      aria-label={label}
+      className={`min-h-target min-w-0 text-input ${className}`}
+      style={{
+        color: palette.text,
+        // Unlike Text, TextInput does not mirror its alignment.
+        textAlign: direction === 'rtl' ? 'right' : 'left',
+        ...getFontStyle('input', inputProps.value || (inputProps.placeholder ?? '')),
+      }}
+      placeholderTextColor={palette.textMuted}
+      selectionColor={palette.primary}
+      maxFontSizeMultiplier={TYPOGRAPHY.input.maxScale}
+      {...inputProps}
+    />
+  );
+}

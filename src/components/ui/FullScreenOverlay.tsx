@@ -1,0 +1,27 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+
+import { NavigationBar } from './NavigationBar';
+import { Overlay } from './Overlay';
+import { Screen } from './Screen';
+
+interface FullScreenOverlayProps {
+  title: string;
+  onClose(): void;
+  footer?: ReactNode;
+}
+
+/** A screen that returns a value to the form beneath it, open while mounted. */
+export function FullScreenOverlay({
+  title,
+  onClose,
+  footer,
+  children,
+}: PropsWithChildren<FullScreenOverlayProps>) {
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <Screen header={<NavigationBar title={title} isModal onDismiss={onClose} />} footer={footer}>
+        {children}
+      </Screen>
+    </Overlay>
+  );
+}

@@ -1,0 +1,33 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+
+import { useFormatter } from '@/hooks/runtime';
+import { type ColorToken, usePalette } from '@/theme/colors';
+
+const MIRRORED_STYLE = { transform: [{ scaleX: -1 }] };
+
+interface IconProps {
+  icon: LucideIcon;
+  color?: ColorToken;
+  size?: number;
+  strokeWidth?: number;
+  /** Mirrors an arrow or chevron in a right-to-left layout. */
+  isDirectional?: boolean;
+}
+
+/** A decorative icon. The control or text beside it carries the accessible name. */
+export function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = 20,
+  strokeWidth = 1.9,
+  isDirectional = false,
+}: IconProps) {
+  const palette = usePalette();
+  const { direction } = useFormatter();
+  return (
+    <View aria-hidden style={isDirectional && direction === 'rtl' ? MIRRORED_STYLE : undefined}>
+      <Glyph color={palette[color]} size={size} strokeWidth={strokeWidth} />
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+import { useSegments } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsScreenReaderEnabled } from '@/hooks/device';
+import { hideSnackbar, useSnackbarStore } from '@/store/snackbarStore';
+import { useFloatingShadow } from '@/theme/colors';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+
+const MESSAGE_DURATION_MS = 5000;
+const ACTION_DURATION_MS = 10_000;
+/** The distances that clear a screen's footer, and the tab bar with its floating button. */
+const FOOTER_CLEARANCE = 88;
+const TAB_BAR_CLEARANCE = 144;
+
+/** Shows the content of the snackbar store above every screen. */
+export function Snackbar() {
+  const { t } = useTranslation();
+  const content = useSnackbarStore((state) => state.content);
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const insets = useSafeAreaInsets();
+  const shadow = useFloatingShadow();
+  const isTabScreen = useSegments()[0] === '(tabs)';
+
+  useAnnouncement(content?.message);
+  useEffect(() => {
+    // A screen reader user needs unlimited time to reach the action.
+    if (!content || (content.action && isScreenReaderEnabled)) return;
+    const durationMs = content.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
+    const timeoutId = setTimeout(hideSnackbar, durationMs);
+    return () => clearTimeout(timeoutId);
+  }, [content, isScreenReaderEnabled]);
+
+  if (!content) return null;
+  const { message, action } = content;
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-0 items-center px-4"
+      style={{ bottom: insets.bottom + (isTabScreen ? TAB_BAR_CLEARANCE : FOOTER_CLEARANCE) }}
+    >
+      <View
+        className="w-full max-w-md flex-row items-center rounded-card bg-text ps-4"
+        style={shadow}
+      >
+        <AppText variant="control" color="background" className="flex-1 py-3.5">
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            label={action.label}
+            onPress={() => {
+              hideSnackbar();
+              action.onPress();
+            }}
+            className="min-h-target min-w-target justify-center px-2 active:opacity-70"
+          >
+            <AppText variant="heading" color="background" className="underline">
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+        <Touchable
+          label={t('common.dismiss')}
+          onPress={hideSnackbar}
+          className="h-target w-target items-center justify-center active:opacity-70"
+        >
+          <Icon icon={X} color="background" size={18} />
+        </Touchable>
+      </View>
+    </View>
+  );
+}
