@@ -1,0 +1,97 @@
+import { format } from 'date-fns/format';
+import type { TFunction } from 'i18next';
+
+import { type CalendarDate, toLocalDate } from '@/domain/calendarDate';
+import { findPeakRange } from '@/domain/catalog/catalog';
+import { getLocalizedName } from '@/domain/catalog/names';
+import type { Coordinates, NamedEntity, Peak } from '@/domain/catalog/types';
+import type { DayOutDetails } from '@/domain/days/dayOut';
+import type { PeakList } from '@/domain/lists/peakList';
+import { convertFromMetres, type HeightUnit } from '@/domain/units';
+
+import { isolateText } from './createTranslator';
+import { DATE_LOCALE_LOADERS } from './dateLocales';
+import { getIntlLocale, LANGUAGES, type LanguageTag } from './languages';
+
+/** date-fns patterns. In British English: 2 Aug 2026; 2 August 2026; Sunday, 2 August 2026. */
+const DATE_PATTERNS = { short: 'PP', long: 'PPP', full: 'PPPP', month: 'LLL', day: 'd' };
+const MONTH_FIRST_REGION_CODES = ['US', 'CA', 'PH'];
+const COORDINATE_DIGITS = { minimumFractionDigits: 4, maximumFractionDigits: 4 };
+
+export interface FormatterOptions {
+  t: TFunction;
+  languageTag: LanguageTag;
+  regionCode: string | null;
+  heightUnit: HeightUnit;
+}
+
+export type Formatter = ReturnType<typeof createFormatter>;
+
+/** Turns domain values into text in the user's language and units. */
+export function createFormatter({ t, languageTag, regionCode, heightUnit }: FormatterOptions) {
+  const isAmerican = languageTag === 'en' && MONTH_FIRST_REGION_CODES.includes(regionCode ?? '');
+  const dateLocale = DATE_LOCALE_LOADERS[isAmerican ? 'en-US' : languageTag]();
+  const intlLocale = getIntlLocale(languageTag);
+  const numberFormat = new Intl.NumberFormat(intlLocale, { maximumFractionDigits: 1 });
+  const coordinateFormat = new Intl.NumberFormat(intlLocale, COORDINATE_DIGITS);
+  const { direction } = LANGUAGES[languageTag];
+
+  const formatNumber = (value: number) => numberFormat.format(value);
+  const digits = Array.from({ length: 10 }, (_, digit) => formatNumber(digit));
+  /** Rewrites ASCII digits in the locale's own, with no grouping: for years, dates and times. */
+  const localizeDigits = (text: string | number) =>
+    String(text).replace(/\d/g, (digit) => digits[Number(digit)] ?? digit);
+  const formatTemperature = (temperatureC: number) =>
+    t('units.celsius', { value: formatNumber(temperatureC).replace('-', '−') });
+
+  function joinParts(parts: readonly (string | null | undefined)[], separator: string): string {
+    const presentParts = parts.filter((part): part is string => Boolean(part));
+    return (direction === 'rtl' ? presentParts.map(isolateText) : presentParts).join(separator);
+  }
+  /** Joins the non-empty `parts` as a list: names, or the phrases of an accessible label. */
+  const joinList = (parts: readonly (string | null | undefined)[]) =>
+    joinParts(parts, t('common.listSeparator'));
+
+  return {
+    languageTag,
+    direction,
+    heightUnit,
+    formatNumber,
+    localizeDigits,
+    formatTemperature,
+    joinList,
+    /** Joins the non-empty `parts` of one line of details with middle dots. */
+    joinDetails: (parts: readonly (string | null | undefined)[]) => joinParts(parts, ' · '),
+    compareNames: new Intl.Collator(intlLocale).compare,
+    getName: (entity: NamedEntity) => getLocalizedName(entity, languageTag),
+
+    getRangeName(peak: Peak): string | null {
+      const range = findPeakRange(peak);
+      return range ? getLocalizedName(range, languageTag) : null;
+    },
+    getListTitle: (list: PeakList): string =>
+      list.kind === 'custom' ? list.title : t(`builtInLists.${list.id}.title`),
+    getListRegion: (list: PeakList): string =>
+      list.kind === 'custom' ? t('lists.customRegion') : t(`builtInLists.${list.id}.region`),
+
+    formatCalendarDate: (date: CalendarDate, style: keyof typeof DATE_PATTERNS = 'short') =>
+      localizeDigits(format(toLocalDate(date), DATE_PATTERNS[style], { locale: dateLocale })),
+    formatDateTime: (epochMs: number) =>
+      localizeDigits(format(epochMs, 'PPp', { locale: dateLocale })),
+    /** Formats a height or a short distance in the user's unit, rounded to a whole number. */
+    formatHeight: (heightM: number): string =>
+      t(`units.${heightUnit}`, {
+        value: formatNumber(Math.round(convertFromMetres(heightM, heightUnit))),
+      }),
+    formatCoordinates: ({ lat, lon }: Coordinates): [latitude: string, longitude: string] => [
+      t(lat < 0 ? 'units.south' : 'units.north', { value: coordinateFormat.format(Math.abs(lat)) }),
+      t(lon < 0 ? 'units.west' : 'units.east', { value: coordinateFormat.format(Math.abs(lon)) }),
+    ],
+    /** Returns an empty string when the day has neither a condition nor a temperature. */
+    formatWeather: (day: Pick<DayOutDetails, 'weatherCondition' | 'temperatureC'>) =>
+      joinList([
+        day.weatherCondition && t(`weather.${day.weatherCondition}`),
+        day.temperatureC === null ? null : formatTemperature(day.temperatureC),
+      ]),
+  };
+}

@@ -1,0 +1,32 @@
+import { createInstance, type i18n } from 'i18next';
+
+import { getIntlLocale, LANGUAGES, type LanguageTag } from './languages';
+import { loadMessages } from './messages';
+import { loadPluralRules } from './pluralRules';
+
+const FIRST_STRONG_ISOLATE = '\u2068';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
+
+/** Keeps a left-to-right name from reordering the right-to-left text around it. */
+export function isolateText(text: string): string {
+  return FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
+}
+
+/** Returns an i18next instance that holds the messages of `languageTag` and of no other locale. */
+export function createTranslator(languageTag: LanguageTag): i18n {
+  const pluralLocale = loadPluralRules(languageTag);
+  const translator = createInstance();
+  void translator.init({
+    lng: pluralLocale,
+    fallbackLng: false,
+    load: 'currentOnly',
+    initAsync: false,
+    resources: { [pluralLocale]: { translation: loadMessages(languageTag) } },
+    // React Native renders plain text, so the escape hook is free to isolate each inserted value.
+    interpolation: { escapeValue: LANGUAGES[languageTag].direction === 'rtl', escape: isolateText },
+  });
+
+  const numberFormat = new Intl.NumberFormat(getIntlLocale(languageTag));
+  translator.services.formatter?.add('number', (value: number) => numberFormat.format(value));
+  return translator;
+}
