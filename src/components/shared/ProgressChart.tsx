@@ -1,0 +1,73 @@
+import { useEffect, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { resolvePeaks } from '@/domain/catalog/catalog';
+import { createSkyline } from '@/domain/lists/skyline';
+import { useIsReduceMotionEnabled } from '@/hooks/device';
+import { usePeaksById } from '@/hooks/peaks';
+import { usePalette } from '@/theme/colors';
+
+import { Skyline } from './Skyline';
+
+/** The delay lets the Log day form slide away before the chart fills. */
+const FILL_DELAY_MS = 300;
+const FILL_DURATION_MS = 700;
+const FILL_STYLE = { position: 'absolute', top: 0, bottom: 0, overflow: 'hidden' } as const;
+
+interface ProgressChartProps {
+  peakIds: readonly string[];
+  /** From 0 to 1. */
+  fraction: number;
+  height?: number;
+}
+
+/** A list's skyline above its progress bar, filled from the start edge. Its card carries the label. */
+export function ProgressChart({ peakIds, fraction, height = 84 }: ProgressChartProps) {
+  const palette = usePalette();
+  const peaksById = usePeaksById();
+  const isReduceMotionEnabled = useIsReduceMotionEnabled();
+  const mountains = useMemo(
+    () => createSkyline(resolvePeaks(peakIds, peaksById)),
+    [peakIds, peaksById],
+  );
+  const [width, setWidth] = useState(0);
+  const filledFraction = useSharedValue(fraction);
+  const fillStyle = useAnimatedStyle(() => ({ width: `${filledFraction.get() * 100}%` }));
+
+  useEffect(() => {
+    filledFraction.set(
+      isReduceMotionEnabled
+        ? fraction
+        : withDelay(FILL_DELAY_MS, withTiming(fraction, { duration: FILL_DURATION_MS })),
+    );
+  }, [filledFraction, fraction, isReduceMotionEnabled]);
+
+  return (
+    <View aria-hidden onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <View style={{ height }}>
+        <Skyline
+          mountains={mountains}
+          bodyColor={palette.chartUnfilled}
+          shadeColor={palette.chartUnfilledShade}
+        />
+      </View>
+      <View className="h-1.5 bg-chartUnfilledShade" />
+      <Animated.View style={[FILL_STYLE, fillStyle]}>
+        <View style={{ width, height }}>
+          <Skyline
+            mountains={mountains}
+            bodyColor={palette.chartFilled}
+            shadeColor={palette.chartFilledShade}
+          />
+        </View>
+        <View className="h-1.5 bg-primary" />
+      </Animated.View>
+    </View>
+  );
+}

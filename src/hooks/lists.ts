@@ -1,0 +1,34 @@
+import { queryOptions, useSuspenseQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import type { Database } from '@/db/database';
+import { readLists } from '@/db/listRepository';
+import { type PeakList, selectActiveLists } from '@/domain/lists/peakList';
+import { calculateListProgress, type ListProgress } from '@/domain/rounds/rounds';
+
+import { useAscentIndex } from './ascents';
+import { useRuntime } from './runtime';
+
+export const createListsQuery = (database: Database) =>
+  queryOptions({
+    queryKey: ['lists'],
+    queryFn: () => readLists(database),
+    meta: { recordTypes: ['customList', 'listActivation', 'roundStart'] },
+    gcTime: Infinity,
+  });
+
+/** Every built-in and custom list, active or not. */
+export function useLists(): readonly PeakList[] {
+  return useSuspenseQuery(createListsQuery(useRuntime().logStore.database)).data;
+}
+
+/** The active lists, in order of activation. */
+export function useActiveLists(): readonly PeakList[] {
+  const lists = useLists();
+  return useMemo(() => selectActiveLists(lists), [lists]);
+}
+
+export function useListProgress(list: PeakList): ListProgress {
+  const ascents = useAscentIndex();
+  return useMemo(() => calculateListProgress(list, ascents), [list, ascents]);
+}
