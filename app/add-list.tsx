@@ -1,0 +1,1 @@
+export { ListCatalogScreen as default } from '@/components/lists/ListCatalogScreen';

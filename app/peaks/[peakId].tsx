@@ -1,0 +1,1 @@
+export { PeakScreen as default } from '@/components/peaks/PeakScreen';

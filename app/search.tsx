@@ -1,0 +1,1 @@
+export { PeakSearchScreen as default } from '@/components/peaks/PeakSearchScreen';

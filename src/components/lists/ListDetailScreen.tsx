@@ -1,0 +1,157 @@
+import { useLocalSearchParams } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Mountain from 'lucide-react-native/icons/mountain';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { CardSlice } from '@/components/ui/Card';
+import { EmptyView } from '@/components/ui/EmptyView';
+import { IconButton } from '@/components/ui/IconButton';
+import { NavigationBar } from '@/components/ui/NavigationBar';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenList } from '@/components/ui/ScreenList';
+import type { PeakList } from '@/domain/lists/peakList';
+import { useListProgress, useLists } from '@/hooks/lists';
+import { useOpenLogDay } from '@/hooks/navigation';
+
+import { ListActions, type ListOverlay } from './ListActions';
+import { ListMemberRow } from './ListMemberRow';
+import { MemberControls } from './MemberControls';
+import { RoundCard } from './RoundCard';
+import { RoundNotice } from './RoundNotice';
+import { useAddList } from './useAddList';
+import { type MemberView, useMemberView } from './useMemberView';
+
+function NoMembersView({ view }: { view: MemberView }) {
+  const { t } = useTranslation();
+  if (view.query !== '') {
+    return (
+      <EmptyView
+        icon={SearchX}
+        title={t('peakSearch.noMatch')}
+        message={t('listDetail.noMatchHint')}
+      />
+    );
+  }
+  return (
+    <EmptyView
+      icon={Mountain}
+      title={view.filter === 'toGo' ? t('listDetail.noneToGo') : t('listDetail.noneClimbed')}
+    >
+      <Button
+        label={t('listDetail.showAll')}
+        variant="secondary"
+        onPress={() => view.setFilter('all')}
+      />
+    </EmptyView>
+  );
+}
+
+function ListDetail({ list }: { list: PeakList }) {
+  const { t } = useTranslation();
+  const progress = useListProgress(list);
+  const addList = useAddList();
+  const openLogDay = useOpenLogDay();
+  const [overlay, setOverlay] = useState<ListOverlay>(null);
+  const [selectedPeakIds, setSelectedPeakIds] = useState<readonly string[]>([]);
+  // Null follows the current round, also after a round is started or removed.
+  const [pastRoundNumber, setPastRoundNumber] = useState<number | null>(null);
+
+  const round =
+    progress.rounds.find(({ number }) => number === pastRoundNumber) ?? progress.currentRound;
+  const view = useMemberView(list, round);
+  const isActive = list.activatedAt !== null;
+
+  const togglePeak = useCallback((peakId: string) => {
+    setSelectedPeakIds((peakIds) =>
+      peakIds.includes(peakId) ? peakIds.filter((id) => id !== peakId) : [...peakIds, peakId],
+    );
+  }, []);
+
+  function logSelectedPeaks() {
+    openLogDay(selectedPeakIds, list.id);
+    setSelectedPeakIds([]);
+  }
+
+  const selectionFooter = selectedPeakIds.length > 0 && (
+    <ButtonRow>
+      <Button
+        label={t('common.cancel')}
+        variant="secondary"
+        onPress={() => setSelectedPeakIds([])}
+      />
+      <Button
+        label={t('listDetail.logSelected', { count: selectedPeakIds.length })}
+        icon={Plus}
+        onPress={logSelectedPeaks}
+      />
+    </ButtonRow>
+  );
+  const activationFooter = !isActive && (
+    <Button label={t('listDetail.activate')} icon={ListPlus} onPress={() => addList(list.id)} />
+  );
+  const menuButton = (isActive || list.kind === 'custom') && (
+    <IconButton label={t('listDetail.menu')} icon={Ellipsis} onPress={() => setOverlay('menu')} />
+  );
+
+  return (
+    <Screen
+      header={<NavigationBar actions={menuButton} />}
+      footer={selectionFooter || activationFooter}
+    >
+      <ScreenList
+        data={view.peaks}
+        keyExtractor={(peak) => peak.id}
+        ListHeaderComponent={
+          <View className="gap-2.5 pb-2.5">
+            <RoundCard list={list} round={round} />
+            <RoundNotice
+              progress={progress}
+              round={round}
+              onStartRound={() => setOverlay('startRound')}
+            />
+            <MemberControls
+              progress={progress}
+              round={round}
+              view={view}
+              onSelectRound={(number) =>
+                setPastRoundNumber(number === progress.currentRound.number ? null : number)
+              }
+            />
+            {view.peaks.length > 0 && (
+              <AppText variant="small" color="textMuted" className="px-1">
+                {t('listDetail.selectHint')}
+              </AppText>
+            )}
+          </View>
+        }
+        ListEmptyComponent={<NoMembersView view={view} />}
+        renderItem={({ item: peak, index }) => (
+          <CardSlice isFirst={index === 0} isLast={index === view.peaks.length - 1}>
+            <ListMemberRow
+              peak={peak}
+              climbedOn={round.firstDayByPeakId.get(peak.id)?.date}
+              isSelected={selectedPeakIds.includes(peak.id)}
+              onToggle={togglePeak}
+            />
+          </CardSlice>
+        )}
+      />
+      <ListActions progress={progress} overlay={overlay} onChangeOverlay={setOverlay} />
+    </Screen>
+  );
+}
+
+export function ListDetailScreen() {
+  const { listId } = useLocalSearchParams<{ listId: string }>();
+  const list = useLists().find(({ id }) => id === listId);
+  return list ? <ListDetail list={list} /> : <NotFoundScreen />;
+}

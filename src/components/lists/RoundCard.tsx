@@ -1,0 +1,88 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ProgressChart } from '@/components/shared/ProgressChart';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { SpringTouchable } from '@/components/ui/SpringTouchable';
+import type { PeakList } from '@/domain/lists/peakList';
+import { calculatePercentComplete, type Round } from '@/domain/rounds/rounds';
+import { useAccess } from '@/hooks/access';
+import { useIsLargeText } from '@/hooks/device';
+import { useFormatter } from '@/hooks/runtime';
+
+import { useRoundText } from './useRoundText';
+
+interface RoundCardProps {
+  list: PeakList;
+  round: Round;
+  onPress?(): void;
+}
+
+/** The progress of one round: a button on the Lists tab, and a progress bar on the list's screen. */
+export function RoundCard({ list, round, onPress }: RoundCardProps) {
+  const { t } = useTranslation();
+  const { getListTitle, getListRegion, formatNumber, joinDetails, joinList } = useFormatter();
+  const roundText = useRoundText();
+  const isLargeText = useIsLargeText();
+  const isReadOnly = !useAccess().isAllowed({ type: 'writeToList', listId: list.id });
+  const label = joinList([
+    getListTitle(list),
+    roundText.getName(round),
+    roundText.getCount(round),
+    roundText.getStatus(round),
+    isReadOnly ? t('lists.readOnly') : null,
+  ]);
+
+  const card = (
+    <Card contourPatternIndex={list.peakIds.length}>
+      <View className={`gap-x-3 gap-y-1 px-4 pb-1 pt-3.5 ${isLargeText ? '' : 'flex-row'}`}>
+        <View className={`items-start gap-1 ${isLargeText ? '' : 'flex-1'}`}>
+          <AppText variant="label" color="textMuted">
+            {joinDetails([getListRegion(list), roundText.getName(round)])}
+          </AppText>
+          <AppText variant="title">{getListTitle(list)}</AppText>
+          {isReadOnly && <Badge label={t('lists.readOnly')} icon={Lock} tone="accent" />}
+        </View>
+        <View className={isLargeText ? 'items-start' : 'max-w-[45%] items-end'}>
+          <AppText variant="data" color="textMuted">
+            <AppText variant="number" color="primary">
+              {formatNumber(round.climbedCount)}
+            </AppText>
+            {`/${formatNumber(round.totalCount)}`}
+          </AppText>
+          <AppText
+            variant="small"
+            color={round.state === 'complete' ? 'primary' : 'textMuted'}
+            align={isLargeText ? 'start' : 'end'}
+          >
+            {roundText.getStatus(round)}
+          </AppText>
+        </View>
+      </View>
+      <ProgressChart peakIds={list.peakIds} fraction={round.climbedCount / round.totalCount} />
+    </Card>
+  );
+
+  if (onPress) {
+    return (
+      <SpringTouchable label={label} onPress={onPress}>
+        {card}
+      </SpringTouchable>
+    );
+  }
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={calculatePercentComplete(round)}
+    >
+      {card}
+    </View>
+  );
+}

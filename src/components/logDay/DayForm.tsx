@@ -1,0 +1,127 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Trash from 'lucide-react-native/icons/trash';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DateField } from '@/components/shared/DateField';
+import { useDiscardGuard } from '@/components/shared/useDiscardGuard';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ConfirmDialog } from '@/components/ui/Dialog';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { IconButton } from '@/components/ui/IconButton';
+import { NavigationBar } from '@/components/ui/NavigationBar';
+import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { createDayFormSchema, type DayFormValues } from '@/domain/days/dayForm';
+import type { DayOut } from '@/domain/days/dayOut';
+import { useIsLargeText, useToday } from '@/hooks/device';
+import { useIsAddingPhoto } from '@/hooks/photos';
+
+import { CompanionsSection } from './CompanionsSection';
+import { PeaksSection } from './PeaksSection';
+import { PhotoNotesSection } from './PhotoNotesSection';
+import { useDayField } from './useDayField';
+import { useDaySubmission } from './useDaySubmission';
+import { ConditionsSection } from './ConditionsSection';
+
+function DayDateField() {
+  const { t } = useTranslation();
+  const { value, setValue, errorMessage } = useDayField('date');
+  return (
+    <DateField
+      label={t('logDay.date')}
+      value={value}
+      onChange={setValue}
+      errorMessage={errorMessage}
+    />
+  );
+}
+
+interface DayFormProps {
+  initialValues: DayFormValues;
+  /** The day being edited, or null for a new one. */
+  storedDay: DayOut | null;
+  onAddAnother?(savedDay: DayOut): void;
+}
+
+export function DayForm({ initialValues, storedDay, onAddAnother }: DayFormProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const form = useForm({
+    defaultValues: initialValues,
+    resolver: zodResolver(createDayFormSchema(today, storedDay?.date)),
+    mode: 'onChange',
+  });
+  const { isDirty, errors } = form.formState;
+  const { discardDialog, allowLeaving } = useDiscardGuard(isDirty);
+  const submission = useDaySubmission({ storedDay, allowLeaving, onAddAnother });
+  const isLargeText = useIsLargeText();
+  const isAddingPhoto = useIsAddingPhoto();
+
+  // A form with no peak yet keeps Save enabled, so that pressing it shows what is missing.
+  const isSaveDisabled = Object.keys(errors).length > 0 || isAddingPhoto;
+  const submitForm = (addsAnother: boolean) =>
+    void form.handleSubmit((details) => submission.submitDetails(details, { addsAnother }))();
+  const addAnotherButton = (
+    <Button
+      label={t('logDay.saveAndAdd')}
+      variant="secondary"
+      isDisabled={isSaveDisabled}
+      onPress={() => submitForm(true)}
+    />
+  );
+  const deleteButton = storedDay && (
+    <IconButton
+      label={t('logDay.delete')}
+      icon={Trash}
+      onPress={() => submission.deleteStoredDay(storedDay)}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <NavigationBar
+          title={storedDay ? t('logDay.editTitle') : t('logDay.title')}
+          isModal
+          actions={deleteButton}
+        />
+      }
+      footer={
+        <>
+          <ErrorText message={submission.errorMessage} />
+          <ButtonRow>
+            {!storedDay && !isLargeText && addAnotherButton}
+            <Button
+              label={t('logDay.save')}
+              isDisabled={isSaveDisabled}
+              onPress={() => submitForm(false)}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      <FormProvider {...form}>
+        <ScreenScroll>
+          <DayDateField />
+          <PeaksSection />
+          <ConditionsSection />
+          <CompanionsSection />
+          <PhotoNotesSection />
+          {!storedDay && isLargeText && addAnotherButton}
+        </ScreenScroll>
+      </FormProvider>
+      {discardDialog}
+      {submission.warning && (
+        <ConfirmDialog
+          title={t('certificateWarning.title')}
+          message={t('certificateWarning.message', { lists: submission.warning.listTitles })}
+          confirmLabel={t('certificateWarning.confirm')}
+          isDestructive
+          onConfirm={submission.warning.confirmWrite}
+          onClose={submission.dismissWarning}
+        />
+      )}
+    </Screen>
+  );
+}

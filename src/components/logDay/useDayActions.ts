@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import { useWriteErrorHandler } from '@/components/shared/useWriteErrorHandler';
+import { playSuccessHaptic } from '@/components/ui/haptics';
+import type { GatedAction } from '@/domain/access';
+import type { DayOut } from '@/domain/days/dayOut';
+import {
+  countGainedPeaks,
+  type DayChangeEffects,
+  predictDayChange,
+} from '@/domain/rounds/dayChangeEffects';
+import { useAscentIndex } from '@/hooks/ascents';
+import { useHasCertificate } from '@/hooks/certificateRecords';
+import { useDeleteDayOut, useSaveDayOut } from '@/hooks/dayOuts';
+import { useLists } from '@/hooks/lists';
+import { useFormatter } from '@/hooks/runtime';
+import { showSnackbar } from '@/store/snackbarStore';
+
+/** Saves and deletes days, and tells the user what that changes. The writes reject on failure. */
+export function useDayActions() {
+  const { t } = useTranslation();
+  const { getListTitle, joinList } = useFormatter();
+  const lists = useLists();
+  const ascents = useAscentIndex();
+  const hasCertificate = useHasCertificate();
+  const handleWriteError = useWriteErrorHandler();
+  const { mutateAsync: saveDayOut } = useSaveDayOut();
+  const { mutateAsync: deleteDayOut } = useDeleteDayOut();
+
+  function describeSave({ advanced: [effect] }: DayChangeEffects): string {
+    if (!effect) return t('logDay.saved');
+    return t('logDay.savedWithProgress', {
+      count: countGainedPeaks(effect),
+      list: getListTitle(effect.list),
+      climbed: effect.after.climbedCount,
+      total: effect.after.totalCount,
+    });
+  }
+
+  return {
+    /** Returns the titles of the lists that would lose a certificate, or null when none would. */
+    findLostCertificates(dayId: string, replacement: DayOut | null): string | null {
+      const titles = predictDayChange(lists, ascents, dayId, replacement)
+        .reverted.filter(({ list, before }) => hasCertificate(list.id, before))
+        .map(({ list }) => getListTitle(list));
+      return titles.length > 0 ? joinList(titles) : null;
+    },
+
+    async saveDay(day: DayOut, gatedAction: GatedAction | null): Promise<DayChangeEffects> {
+      const effects = predictDayChange(lists, ascents, day.id, day);
+      await saveDayOut({ day, gatedAction });
+      playSuccessHaptic();
+      if (effects.completed.length === 0) showSnackbar({ message: describeSave(effects) });
+      return effects;
+    },
+
+    async deleteDay(day: DayOut): Promise<void> {
+      await deleteDayOut(day.id);
+      const restoreDay = () => void saveDayOut({ day, gatedAction: null }).catch(handleWriteError);
+      showSnackbar({
+        message: t('logDay.deleted'),
+        action: { label: t('common.undo'), onPress: restoreDay },
+      });
+    },
+  };
+}
