@@ -1,3 +1,5 @@
+import './loadByteDecoders';
+
 import fc from 'fast-check';
 
 fc.configureGlobal({ seed: 282 });

@@ -1,5 +1,3 @@
-import '../gpx/testing/loadByteDecoders';
-
 import { BEN_NEVIS_ID, buildPeak, MATTERHORN_ID, TEST_TODAY } from '@/testing/builders';
 
 import { importLines, listIssueReasons, listPeakIds } from './testing/csvFiles';

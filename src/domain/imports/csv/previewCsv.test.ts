@@ -1,5 +1,3 @@
-import '../gpx/testing/loadByteDecoders';
-
 import fc from 'fast-check';
 
 import { dayOutDetailsSchema } from '../../days/dayOutSchema';

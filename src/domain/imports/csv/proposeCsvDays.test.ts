@@ -1,5 +1,3 @@
-import '../gpx/testing/loadByteDecoders';
-
 import { BEN_LOMOND_ID, BEN_NEVIS_ID } from '@/testing/builders';
 
 import { ImportCancelledError } from '../importFile';

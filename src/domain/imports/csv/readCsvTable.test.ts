@@ -1,5 +1,3 @@
-import '../gpx/testing/loadByteDecoders';
-
 import { ImportCancelledError } from '../importFile';
 import { MAX_CSV_BYTES, MAX_CSV_ROW_COUNT, readCsvTable } from './readCsvTable';
 import { buildCsvFile, readTable, TEST_OPTIONS } from './testing/csvFiles';

@@ -1,5 +1,3 @@
-import './loadByteDecoders';
-
 import { buildPeak, TEST_NOW } from '@/testing/builders';
 
 import type { Coordinates, Peak } from '../../../catalog/types';

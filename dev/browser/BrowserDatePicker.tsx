@@ -1,0 +1,14 @@
+import { isCalendarDate } from '@/domain/calendarDate';
+import type { DatePickerProps } from '@/services/datePicker';
+
+export function BrowserDatePicker({ label, value, colorScheme, onChange }: DatePickerProps) {
+  return (
+    <input
+      type="date"
+      aria-label={label}
+      defaultValue={value}
+      onChange={({ target }) => isCalendarDate(target.value) && onChange(target.value)}
+      style={{ colorScheme, font: '18px system-ui', padding: 14, borderRadius: 12, border: 'none' }}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { TYPOGRAPHY } from '@/theme/fonts';
+
+import type { FakeAccessibilityMonitor } from '../accessibilityMonitor.fake';
+
+/** React Native mirrors text alignment in a right-to-left layout and draws no focus ring on inputs. */
+const STATIC_RULES = `
+  html[dir='rtl'] .text-left { text-align: right; }
+  html[dir='rtl'] .text-right { text-align: left; }
+  input, textarea { outline: none; }
+`;
+
+function createFontScaleRules(fontScale: number): string {
+  return Object.entries(TYPOGRAPHY)
+    .map(([variant, { size, lineHeight, maxScale }]) => {
+      const scale = Math.min(fontScale, maxScale);
+      return `html .text-${variant} { font-size: ${size * scale}px; line-height: ${lineHeight * scale}px; }`;
+    })
+    .join('\n');
+}
+
+/** Makes the page follow the fake's font scale as a phone would, and the fake follow reduced motion. */
+export function imitatePhoneStyles(monitor: FakeAccessibilityMonitor): void {
+  const styleElement = document.head.appendChild(document.createElement('style'));
+  monitor.subscribe(() => {
+    styleElement.textContent = STATIC_RULES + createFontScaleRules(monitor.getSettings().fontScale);
+  });
+  monitor.setSettings({
+    isReduceMotionEnabled: matchMedia('(prefers-reduced-motion: reduce)').matches,
+  });
+}

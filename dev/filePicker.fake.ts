@@ -1,0 +1,29 @@
+import type { FilePicker, PickedFile } from '@/services/filePicker';
+
+export interface FakeFilePicker extends FilePicker {
+  /** Sets the files that the next pick returns. An incoming URI opens the first. */
+  setFiles(files: PickedFile[]): void;
+}
+
+export function createPickedFile(name: string, text: string): PickedFile {
+  const bytes = new TextEncoder().encode(text);
+  return { name, sizeBytes: bytes.length, readBytes: async () => bytes, deleteCopy() {} };
+}
+
+/** Calls `pickRealFiles` when no files are set. */
+export function createFakeFilePicker(
+  pickRealFiles: FilePicker['pickFiles'] = async () => [],
+): FakeFilePicker {
+  let files: PickedFile[] = [];
+  return {
+    pickFiles: async (options) => (files.length > 0 ? files.splice(0) : pickRealFiles(options)),
+    async openIncomingFile(uri) {
+      const [file] = files;
+      if (!file) throw new Error(`uri ${uri} cannot be opened`);
+      return file;
+    },
+    setFiles(nextFiles) {
+      files = [...nextFiles];
+    },
+  };
+}
