@@ -42,7 +42,7 @@ export default {
   },
   'map-peak-unlisted': (app) => app.navigateTo(`/map?peakId=${SCAFELL_PIKE_ID}`),
   async 'map-pan-buttons'(app) {
-    await openSampleMap(app, 'alps-4000');
+    await openMapWithLists(app, 'alps-4000');
     await app.pressControl(app.t('map.pan.show'));
   },
   async 'map-as-list'(app) {

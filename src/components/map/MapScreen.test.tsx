@@ -1,10 +1,11 @@
+import { applyChange, navigateTo, pressControl, renderApp } from '@/testing/renderApp';
+
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as pinsModule from '@/domain/map/pins';
 import { createUpsert } from '@/domain/records/logRecord';
 import { BEN_LOMOND_ID, BEN_NEVIS_ID, buildRoundStart, MATTERHORN_ID } from '@/testing/builders';
 import { buildActivationRecords, buildDayRecord, MOUNT_MARCY_ID } from '@/testing/recordBuilders';
-import { applyChange, navigateTo, pressControl, renderApp } from '@/testing/renderApp';
 
 import { countPins, getPin, queryPin } from './testing/mapQueries';
 
@@ -39,7 +40,7 @@ describe('the pins', () => {
     await renderApp({ url: '/map', records: ADIRONDACK_LOG });
     await activatePin('Algonquin Peak, not climbed');
     await pressControl('Log a day');
-    await pressControl(/^Save/);
+    await pressControl('Save day');
     expect(getPin('Algonquin Peak, climbed, 2 August 2026')).toBeOnTheScreen();
   });
 

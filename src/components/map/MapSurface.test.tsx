@@ -1,7 +1,8 @@
+import { advanceTime, applyChange, navigateTo, pressControl, renderApp } from '@/testing/renderApp';
+
 import { screen } from '@testing-library/react-native';
 
 import { buildActivationRecords } from '@/testing/recordBuilders';
-import { advanceTime, applyChange, navigateTo, pressControl, renderApp } from '@/testing/renderApp';
 
 import { createFakeTileMap } from '../../../dev/tileMap.fake';
 import { TILE_TIMEOUT_MS } from './TimedTileMap';

@@ -32,15 +32,12 @@ describe('placeLabels', () => {
     );
   });
 
-  it('gives the higher of two peaks the first choice of side', () => {
+  it('names only the higher of two peaks whose pins coincide', () => {
     const pins = [
-      buildPin({ defaultName: 'Lower', heightM: 900 }),
       buildPin({ defaultName: 'Higher' }),
+      buildPin({ defaultName: 'Lower', heightM: 900 }),
     ];
-    expect(labelPins(pins)).toMatchObject([
-      { text: 'Higher', side: 'right' },
-      { text: 'Lower', side: 'left' },
-    ]);
+    expect(labelPins(pins)).toMatchObject([{ text: 'Higher', side: 'right' }]);
   });
 
   it('turns a name inward at the edge of the screen', () => {

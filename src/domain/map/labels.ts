@@ -55,6 +55,13 @@ function listCandidateLabels(marker: PinMarker, text: string, fontScale: number)
   ];
 }
 
+/** Reports whether the marker's centre is under a later one, which would seem to own its name. */
+function isCovered({ x, y }: Marker, index: number, markers: readonly Marker[]): boolean {
+  return markers
+    .slice(index + 1)
+    .some((other) => Math.hypot(other.x - x, other.y - y) < getMarkerDiameter(other) / 2);
+}
+
 /** Names as many on-screen pins as fit without covering a marker or a name, highest peak first. */
 export function placeLabels(
   markers: readonly Marker[],
@@ -71,6 +78,7 @@ export function placeLabels(
     box.maxX <= viewport.width &&
     !occupiedBoxes.some((occupiedBox) => doBoundsIntersect(box, occupiedBox));
   const pinMarkers = screenMarkers
+    .filter((marker, index) => !isCovered(marker, index, screenMarkers))
     .filter((marker) => marker.kind === 'pin')
     .sort((a, b) => b.pin.peak.heightM - a.pin.peak.heightM);
 

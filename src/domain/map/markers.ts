@@ -44,7 +44,7 @@ const COLLAPSED_REGION_SPAN = 56;
 const CLUSTER_CELL_SIZE = 60;
 const MIN_CLUSTER_PIN_COUNT = 3;
 const MEDIUM_PIN_MIN_ZOOM = 6.5;
-const MEDIUM_PIN_MAX_COUNT = 120;
+const MEDIUM_PIN_MAX_COUNT = 70;
 const LARGE_PIN_MIN_ZOOM = 10.5;
 
 export function getPinDiameter(size: PinSize, isClimbed: boolean): number {
@@ -94,7 +94,7 @@ function groupDrawnPins(
 
 /**
  * Returns the markers in the drawn area, in drawing order: unclimbed pins, climbed pins, badges,
- * then `selectedPin`, which is never merged into a badge.
+ * then `selectedPin`, which is never merged into a badge. A higher peak covers a lower one.
  */
 export function layOutMarkers(
   regions: readonly PinRegion[],
@@ -121,7 +121,9 @@ export function layOutMarkers(
     climbedCount: countClimbedPins(cluster.pins),
   });
   const size = choosePinSize(zoom, singlePins.length);
-  const pinMarkers = singlePins.map((pin) => createPinMarker(pin, size));
+  const pinMarkers = singlePins
+    .sort((a, b) => a.peak.heightM - b.peak.heightM)
+    .map((pin) => createPinMarker(pin, size));
   return [
     ...pinMarkers.filter(({ pin }) => pin.climbedOn === null),
     ...pinMarkers.filter(({ pin }) => pin.climbedOn !== null),

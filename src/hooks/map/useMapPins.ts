@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 
 import { selectActiveLists } from '@/domain/lists/peakList';
@@ -8,6 +8,8 @@ import { useAscentIndex } from '../ascents';
 import { useLists } from '../lists';
 import { usePeaksById } from '../peaks';
 import { useFocusedValue } from './useFocusedValue';
+
+type MapParams = { peakId?: string };
 
 /** One opening of `/map?peakId=...`. Opening the same peak again makes a new object. */
 interface PeakLink {
@@ -21,7 +23,8 @@ export function useMapPins() {
   const lists = useFocusedValue(useLists());
   const peaksById = useFocusedValue(usePeaksById());
   const ascents = useFocusedValue(useAscentIndex());
-  const { peakId: peakIdParam } = useLocalSearchParams<{ peakId?: string }>();
+  const { peakId: peakIdParam } = useLocalSearchParams<MapParams>();
+  const navigation = useNavigation<{ setParams(params: MapParams): void }>();
 
   const [listId, setListId] = useState<string | null>(null);
   const [period, setPeriod] = useState<PinPeriod>('currentRound');
@@ -44,8 +47,8 @@ export function useMapPins() {
   }
   // The parameter is removed once applied, so that a later link to the same peak is noticed.
   useEffect(() => {
-    if (peakIdParam !== undefined) router.setParams({ peakId: undefined });
-  }, [peakIdParam]);
+    if (peakIdParam !== undefined) navigation.setParams({ peakId: undefined });
+  }, [navigation, peakIdParam]);
 
   const pins = useMemo(
     () =>
