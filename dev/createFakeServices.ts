@@ -15,6 +15,7 @@ import { createFakePhotoStore } from './photoStore.fake';
 import { createFakePlaceSearch } from './placeSearch.fake';
 import { createFakeCloud, type FakeCloudOptions } from './syncstore.fake';
 import { createFakeSystemLinks } from './systemLinks.fake';
+import { createFakeWidgetPublisher } from './widgetPublisher.fake';
 
 interface FakeServicesOptions<AnyClock extends Clock> {
   clock: AnyClock;
@@ -61,6 +62,7 @@ export function createFakeServices<AnyClock extends Clock>({
     placeSearch: createFakePlaceSearch(networkMonitor),
     cloudProvider: cloud.provider,
     syncStore: cloud.syncStore,
+    widgetPublisher: createFakeWidgetPublisher(),
   } satisfies Services;
   return { ...services, cloud };
 }

@@ -20,6 +20,7 @@ import type { PlaceSearch } from './placeSearch/placeSearch';
 import type { CloudProvider } from './sync/blobStore';
 import type { SyncStore } from './sync/syncStore';
 import type { SystemLinks } from './systemLinks';
+import type { WidgetPublisher } from './widgetPublisher';
 
 export const DATABASE_NAME = 'cairnbook.db';
 
@@ -46,4 +47,5 @@ export interface Services {
   placeSearch: PlaceSearch;
   cloudProvider: CloudProvider;
   syncStore: SyncStore;
+  widgetPublisher: WidgetPublisher;
 }
