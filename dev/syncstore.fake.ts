@@ -5,6 +5,8 @@ import { createSyncStore, type HashFunction, type SyncStore } from '@/services/s
 export const FAKE_CLOUD_MODES = ['available', 'slow', 'signedOut', 'full', 'offline'] as const;
 export type FakeCloudMode = (typeof FAKE_CLOUD_MODES)[number];
 
+export type FakeConsentMode = 'grant' | 'cancel' | 'fail';
+
 export const SLOW_CLOUD_DELAY_MS = 1_500;
 
 /** Blobs by name, by account id. Fakes that share one storage are devices on the same cloud. */
@@ -23,6 +25,10 @@ export interface FakeCloud {
   syncStore: SyncStore;
   getMode(): FakeCloudMode;
   setMode(mode: FakeCloudMode): void;
+  /** Takes effect at the next render of a sync screen. */
+  setProviderName(providerName: CloudProvider['name']): void;
+  /** Sets how Google's consent prompt ends. */
+  setConsentMode(consentMode: FakeConsentMode): void;
   switchAccount(accountId: string): void;
   /** Deletes every blob of the current account, as a user can in the cloud's own settings. */
   eraseCloud(): void;
@@ -36,6 +42,7 @@ export function createFakeCloud({
   calculateSha256 = async (text) => calculateContentHash(text),
 }: FakeCloudOptions = {}): FakeCloud {
   let mode = initialMode;
+  let consentMode: FakeConsentMode = 'grant';
   let accountId = 'account-1';
 
   async function openAccountBlobs(): Promise<Map<string, Uint8Array>> {
@@ -67,19 +74,26 @@ export function createFakeCloud({
   };
 
   async function connectAccount(): Promise<boolean> {
+    if (consentMode === 'fail') throw new CloudError('failed', 'consentMode is fail');
+    if (consentMode === 'cancel') return false;
     if (mode === 'signedOut') mode = 'available';
     return true;
   }
 
+  const provider = { name: providerName, blobStore, connectAccount };
+
   return {
-    provider:
-      providerName === 'icloud'
-        ? { name: providerName, blobStore }
-        : { name: providerName, blobStore, connectAccount },
+    provider,
     syncStore: createSyncStore(blobStore, calculateSha256),
     getMode: () => mode,
     setMode(nextMode) {
       mode = nextMode;
+    },
+    setProviderName(nextProviderName) {
+      provider.name = nextProviderName;
+    },
+    setConsentMode(nextConsentMode) {
+      consentMode = nextConsentMode;
     },
     switchAccount(nextAccountId) {
       accountId = nextAccountId;

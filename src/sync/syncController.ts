@@ -41,7 +41,7 @@ export function createSyncController(options: SyncControllerOptions): SyncContro
   const { logStore } = dependencies;
   const photoListeners = new Set<(photoPath: string) => void>();
   let inputs: SyncStateInputs = {
-    summary: { lastSyncedAt: null, pendingChangeCount: 0, setAsideCount: 0 },
+    summary: { accountId: null, lastSyncedAt: null, pendingChangeCount: 0, setAsideCount: 0 },
     outcome: null,
     progress: null,
     isRunning: false,
@@ -60,8 +60,10 @@ export function createSyncController(options: SyncControllerOptions): SyncContro
 
   const hooks: SyncHooks = {
     onProgress(progress) {
+      const isFirstProgress = inputs.progress === null;
       updateState({ progress });
-      if (progress.phase === 'uploadingRecords') refreshSummaryInBackground();
+      // A first run has stored its account by now, and each uploaded batch shortens the outbox.
+      if (isFirstProgress || progress.phase === 'uploadingRecords') refreshSummaryInBackground();
     },
     onPhotoArrived: (photoPath) => photoListeners.forEach((listener) => listener(photoPath)),
     shouldInterrupt: () => isRunRequested || !isStarted,

@@ -18,6 +18,8 @@ export interface SyncState {
   status: SyncStatus;
   /** True during any run, including one that only checks whether a banner still applies. */
   isRunning: boolean;
+  /** False until this log has reached a cloud account for the first time. */
+  hasConnected: boolean;
   /** The end of the latest complete run, in epoch milliseconds. */
   lastSyncedAt: number | null;
   pendingChangeCount: number;
@@ -30,7 +32,7 @@ export interface SyncState {
 }
 
 export interface SyncStateInputs {
-  summary: Omit<SyncSummary, 'accountId'>;
+  summary: SyncSummary;
   /** Null before the first run ends. */
   outcome: SyncOutcome | null;
   progress: SyncProgress | null;
@@ -57,12 +59,13 @@ function deriveStatus(inputs: SyncStateInputs): SyncStatus {
 
 export function deriveSyncState(inputs: SyncStateInputs): SyncState {
   const { summary, progress, isRunning } = inputs;
-  const { lastSyncedAt, pendingChangeCount, setAsideCount } = summary;
+  const { accountId, lastSyncedAt, pendingChangeCount, setAsideCount } = summary;
   const isDownloading =
     progress?.phase === 'downloadingRecords' || progress?.phase === 'downloadingPhotos';
   return {
     status: deriveStatus(inputs),
     isRunning,
+    hasConnected: accountId !== null,
     lastSyncedAt,
     pendingChangeCount,
     setAsideCount,
