@@ -21,12 +21,16 @@ export function openPaywall(feature?: ProFeature, interruptedAction?: () => void
 
 /** The access rules as the interface applies them. */
 export function useAccess() {
-  const context = { isPro: useIsPro(), lists: useLists() };
+  const { entitlementController } = useRuntime();
+  const isPro = useIsPro();
+  const lists = useLists();
   return {
-    isAllowed: (action: GatedAction) => findMissingFeature(action, context) === null,
+    isAllowed: (action: GatedAction) => findMissingFeature(action, { isPro, lists }) === null,
     /** Runs `operation` now if `action` is allowed, else after a purchase on the Paywall. */
     runWithAccess(action: GatedAction, operation: () => void): void {
-      const missingFeature = findMissingFeature(action, context);
+      // An interrupted action can call this from a render that preceded the purchase.
+      const { pro } = entitlementController.getEntitlement();
+      const missingFeature = findMissingFeature(action, { isPro: pro, lists });
       if (missingFeature) openPaywall(missingFeature, operation);
       else operation();
     },
