@@ -5,8 +5,11 @@ import type { CertificateExporter, CertificateImage } from '@/services/certifica
 
 import { downloadFile, fetchBase64 } from './browserFiles';
 
-async function downloadImage({ viewRef }: CertificateImage, title: string): Promise<void> {
-  downloadFile(`${title}.png`, await captureRef(viewRef, { result: 'data-uri' }));
+async function downloadImage(
+  { viewRef, pixelSize }: CertificateImage,
+  title: string,
+): Promise<void> {
+  downloadFile(`${title}.png`, await captureRef(viewRef, { ...pixelSize, result: 'data-uri' }));
 }
 
 /** Downloads the image, and the HTML that a phone would print to PDF. */

@@ -1,0 +1,1 @@
+export { RoundCompleteScreen as default } from '@/components/certificates/RoundCompleteScreen';

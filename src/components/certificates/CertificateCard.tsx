@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import Award from 'lucide-react-native/icons/award';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ProBadge } from '@/components/shared/ProBadge';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { SpringTouchable } from '@/components/ui/SpringTouchable';
+import type { CompletedRound } from '@/domain/certificates/completedRounds';
+import { useCertificate } from '@/hooks/certificates';
+import { useIsLargeText } from '@/hooks/device';
+import { useFormatter } from '@/hooks/runtime';
+
+import { CertificateThumbnail } from './CertificateThumbnail';
+import { createCertificateHref } from './roundRoute';
+import { useCompletionDetails } from './useCompletionDetails';
+
+const THUMBNAIL_WIDTH = 76;
+
+export function CertificateCard({ completedRound }: { completedRound: CompletedRound }) {
+  const { t } = useTranslation();
+  const { formatCalendarDate, joinDetails, joinList } = useFormatter();
+  const isLargeText = useIsLargeText();
+  const { isLocked, holderName, runUnlocked } = useCertificate(completedRound);
+  const { mountains, listTitle, roundName } = useCompletionDetails(completedRound);
+  const completion = joinDetails([roundName, formatCalendarDate(completedRound.completedOn)]);
+
+  return (
+    <SpringTouchable
+      label={joinList([listTitle, completion, isLocked ? t('common.pro') : holderName])}
+      onPress={() => runUnlocked(() => router.navigate(createCertificateHref(completedRound)))}
+    >
+      <Card className="flex-row items-center gap-3.5 p-3">
+        {!isLargeText && (
+          <CertificateThumbnail
+            mountains={mountains}
+            icon={isLocked ? Lock : Award}
+            width={THUMBNAIL_WIDTH}
+          />
+        )}
+        <View className="flex-1 items-start gap-1">
+          <AppText variant="title">{listTitle}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {completion}
+          </AppText>
+          {isLocked ? <ProBadge /> : holderName !== '' && <AppText>{holderName}</AppText>}
+        </View>
+        <Icon icon={ChevronRight} color="textMuted" size={18} isDirectional />
+      </Card>
+    </SpringTouchable>
+  );
+}

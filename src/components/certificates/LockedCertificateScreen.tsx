@@ -1,0 +1,46 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { NavigationBar } from '@/components/ui/NavigationBar';
+import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import type { CompletedRound } from '@/domain/certificates/completedRounds';
+import { openPaywall } from '@/hooks/access';
+
+import { CertificateThumbnail } from './CertificateThumbnail';
+import { useCompletionDetails } from './useCompletionDetails';
+
+const THUMBNAIL_WIDTH = 200;
+
+export function LockedCertificateScreen({ completedRound }: { completedRound: CompletedRound }) {
+  const { t } = useTranslation();
+  const { mountains, listTitle } = useCompletionDetails(completedRound);
+  return (
+    <Screen
+      header={<NavigationBar title={t('certificates.view')} />}
+      footer={
+        <Button
+          label={t('completion.unlockCertificate')}
+          onPress={() => openPaywall('certificates')}
+        />
+      }
+    >
+      <ScreenScroll>
+        <View className="items-center gap-2 px-4 pt-4">
+          <AppText variant="label" color="accent" align="center">
+            {t('rounds.completeTitle', { number: completedRound.round.number })}
+          </AppText>
+          <AppText role="heading" variant="display" align="center">
+            {listTitle}
+          </AppText>
+          <AppText color="textMuted" align="center" className="pb-5">
+            {t('certificates.locked')}
+          </AppText>
+          <CertificateThumbnail mountains={mountains} icon={Lock} width={THUMBNAIL_WIDTH} />
+        </View>
+      </ScreenScroll>
+    </Screen>
+  );
+}
