@@ -1,6 +1,6 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 
-import type { LogStore } from '@/db/logStore';
+import type { CommitListener, LogStore } from '@/db/logStore';
 import type { RecordType } from '@/domain/records/logRecord';
 
 declare module '@tanstack/react-query' {
@@ -8,6 +8,39 @@ declare module '@tanstack/react-query' {
     /** A commit that changes a record of one of `recordTypes` invalidates the query. */
     queryMeta: { recordTypes: readonly RecordType[] };
   }
+}
+
+/** A restore commits once per batch, and cloud commits refresh the queries at most this often. */
+export const CLOUD_INVALIDATION_INTERVAL_MS = 2_000;
+
+/**
+ * A local commit invalidates at once, and so does the first of a series of cloud commits. The rest
+ * of the series is collected until the interval ends.
+ */
+function createCommitInvalidator(queryClient: QueryClient): CommitListener {
+  const changedTypes = new Set<RecordType>();
+  let isThrottled = false;
+
+  function invalidateChangedTypes(): void {
+    const types = new Set(changedTypes);
+    changedTypes.clear();
+    void queryClient.invalidateQueries({
+      predicate: (query) => query.meta?.recordTypes.some((type) => types.has(type)) ?? false,
+    });
+  }
+
+  function runThrottledInvalidation(): void {
+    isThrottled = changedTypes.size > 0;
+    if (!isThrottled) return;
+    invalidateChangedTypes();
+    setTimeout(runThrottledInvalidation, CLOUD_INVALIDATION_INTERVAL_MS);
+  }
+
+  return ({ origin, records }) => {
+    for (const { type } of records) changedTypes.add(type);
+    if (origin === 'local') invalidateChangedTypes();
+    else if (!isThrottled) runThrottledInvalidation();
+  };
 }
 
 /** Creates a client whose queries follow `logStore`, whether a change is local, imported or synced. */
@@ -31,11 +64,6 @@ export function createQueryClient(logStore: LogStore): QueryClient {
     }),
   });
 
-  logStore.subscribe(({ records }) => {
-    const changedTypes = new Set(records.map((record) => record.type));
-    void queryClient.invalidateQueries({
-      predicate: (query) => query.meta?.recordTypes.some((type) => changedTypes.has(type)) ?? false,
-    });
-  });
+  logStore.subscribe(createCommitInvalidator(queryClient));
   return queryClient;
 }
