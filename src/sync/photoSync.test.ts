@@ -51,6 +51,16 @@ test('uploads the other photos when one file is unreadable', async () => {
   expect(await first.blobStore.listBlobs()).toContain(PHOTO_NAME);
 });
 
+test('downloads the other photos when the cloud fails to serve one', async () => {
+  await first.photoStore.writePhoto('photos/second.jpg', PHOTO_BYTES);
+  await first.saveDay(buildDayOut({ photoPath: 'photos/second.jpg' }));
+  await first.runSync();
+  const serverError = new CloudError('retryLater', '500');
+  jest.spyOn(second.syncStore, 'pullPhoto').mockRejectedValueOnce(serverError);
+  expect(await second.runSync()).toMatchObject({ status: 'failed' });
+  expect(await second.photoStore.listPhotoPaths()).toHaveLength(1);
+});
+
 test('does not upload a photo to which no day refers', async () => {
   await first.deleteDay(day.id);
   await first.runSync();

@@ -4,20 +4,14 @@ import {
   readSyncSummary,
   trackUnreferencedPhotos,
 } from '@/db/syncRepository';
-import { hasCloudErrorCode } from '@/services/sync/syncStore';
+import { createBlobErrorFilter } from '@/services/sync/blobErrorFilter';
+import { CloudError } from '@/services/sync/blobStore';
 
 import type { SyncContext, SyncProgress } from './syncContext';
 import { AccountChangedError, SyncInterruptedError } from './syncErrors';
 
 /** Covers an Undo on any device, and a listing that shows a photo before the batch of its day. */
 export const PHOTO_DELETION_DELAY_MS = 24 * 60 * 60_000;
-
-function isRunEndingError(error: unknown): boolean {
-  return (
-    error instanceof AccountChangedError ||
-    hasCloudErrorCode(error, 'offline', 'signedOut', 'full', 'retryLater')
-  );
-}
 
 /** Resolves to the number of photos that failed. One failed photo blocks no other. */
 async function transferPhotos(
@@ -26,6 +20,7 @@ async function transferPhotos(
   photoPaths: readonly string[],
   transferPhoto: (photoPath: string) => Promise<void>,
 ): Promise<number> {
+  const isLimitedToBlob = createBlobErrorFilter();
   let completedCount = 0;
   for (const photoPath of photoPaths) {
     if (context.shouldInterrupt()) throw new SyncInterruptedError();
@@ -34,7 +29,8 @@ async function transferPhotos(
       completedCount += 1;
       context.onProgress({ phase, completedCount, totalCount: photoPaths.length });
     } catch (error) {
-      if (isRunEndingError(error)) throw error;
+      if (error instanceof AccountChangedError) throw error;
+      if (error instanceof CloudError && !isLimitedToBlob(error)) throw error;
     }
   }
   return photoPaths.length - completedCount;

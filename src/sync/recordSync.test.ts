@@ -1,6 +1,7 @@
 import { writeSetAsideBatch } from '@/db/syncRepository';
 import { createUpsert } from '@/domain/records/logRecord';
 import { encodeBatch, MAX_BATCH_RECORD_COUNT } from '@/domain/sync/batchFormat';
+import { CloudError } from '@/services/sync/blobStore';
 import { buildDayOut } from '@/testing/builders';
 
 import type { FakeCloudStorage } from '../../dev/syncstore.fake';
@@ -86,4 +87,13 @@ test('pushes although a batch in the cloud is corrupt', async () => {
   await first.saveDay(day);
   await syncDevices(first, second);
   expect(await second.listDays()).toEqual([day]);
+});
+
+test('pushes although the cloud fails to serve one batch', async () => {
+  await second.saveDay(buildDayOut());
+  await second.runSync();
+  jest.spyOn(first.blobStore, 'getBlob').mockRejectedValue(new CloudError('retryLater', '500'));
+  await first.saveDay(day);
+  await syncDevices(first, second);
+  expect(await second.listDays()).toContainEqual(day);
 });

@@ -181,6 +181,16 @@ describe('cloud states', () => {
     expect(await first.listDays()).toEqual([day]);
   });
 
+  test('does not report a missing cloud copy when an account signs in during the pull', async () => {
+    await first.saveDay(buildDayOut());
+    await first.runSync();
+    jest.spyOn(first.blobStore, 'listBlobs').mockImplementationOnce(async () => {
+      first.cloud.switchAccount('account-2');
+      return [];
+    });
+    expect(await first.runSync()).toEqual({ status: 'accountChanged', accountId: 'account-2' });
+  });
+
   test('uploads nothing to an account that signs in during a run', async () => {
     await first.saveDay(day);
     jest.spyOn(first.blobStore, 'listBlobs').mockImplementationOnce(async () => {

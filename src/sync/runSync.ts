@@ -21,7 +21,11 @@ async function getAccountId(syncStore: SyncStore): Promise<string> {
 /** Records go before photos. A full cloud stops the uploads, but not the downloads. */
 async function exchangeChanges(context: SyncContext, accountId: string): Promise<SyncOutcome> {
   const { isCloudCopyMissing, skippedBatchCount, cloudPhotoPaths } = await pullNewBatches(context);
-  if (isCloudCopyMissing) return { status: 'cloudCopyMissing', accountId };
+  if (isCloudCopyMissing) {
+    // An account that signed in during the pull also lacks the known batches.
+    await context.verifyAccount();
+    return { status: 'cloudCopyMissing', accountId };
+  }
 
   let isFull = false;
   let failedPhotoCount = 0;

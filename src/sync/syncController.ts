@@ -60,10 +60,8 @@ export function createSyncController(options: SyncControllerOptions): SyncContro
 
   const hooks: SyncHooks = {
     onProgress(progress) {
-      const isFirstProgress = inputs.progress === null;
       updateState({ progress });
-      // A first run has stored its account by now, and each uploaded batch shortens the outbox.
-      if (isFirstProgress || progress.phase === 'uploadingRecords') refreshSummaryInBackground();
+      if (progress.phase === 'uploadingRecords') refreshSummaryInBackground();
     },
     onPhotoArrived: (photoPath) => photoListeners.forEach((listener) => listener(photoPath)),
     shouldInterrupt: () => isRunRequested || !isStarted,

@@ -65,7 +65,8 @@ export function deriveSyncState(inputs: SyncStateInputs): SyncState {
   return {
     status: deriveStatus(inputs),
     isRunning,
-    hasConnected: accountId !== null,
+    // `summary` lags behind a first run, which has stored its account before any transfer.
+    hasConnected: accountId !== null || progress !== null,
     lastSyncedAt,
     pendingChangeCount,
     setAsideCount,

@@ -11,6 +11,7 @@ import {
 } from '@/domain/sync/blobNames';
 
 import { type BlobStore, CloudError, type CloudErrorCode } from './blobStore';
+import { type BlobErrorFilter, createBlobErrorFilter } from './blobErrorFilter';
 
 const CONCURRENT_DOWNLOAD_COUNT = 6;
 
@@ -79,23 +80,26 @@ export function createSyncStore(blobStore: BlobStore, calculateSha256: HashFunct
   }
 
   /** Resolves null when the fault is limited to this blob, so that it blocks no other. */
-  async function downloadBatch(name: string): Promise<{ name: string; content: string } | null> {
+  async function downloadBatch(name: string, isLimitedToBlob: BlobErrorFilter) {
     try {
       const content = utf8toStringLoose(await blobStore.getBlob(name));
       return createBatchName(await calculateSha256(content)) === name ? { name, content } : null;
     } catch (error) {
-      if (hasCloudErrorCode(error, 'notFound', 'failed')) return null;
+      if (error instanceof CloudError && isLimitedToBlob(error)) return null;
       throw error;
     }
   }
 
   /** Resolves to the number of skipped batches. */
   async function pullBatches(names: readonly string[], handlers: PullHandlers): Promise<number> {
+    const isLimitedToBlob = createBlobErrorFilter();
     let appliedCount = 0;
     if (names.length > 0) handlers.onProgress(0, names.length);
     for (let offset = 0; offset < names.length; offset += CONCURRENT_DOWNLOAD_COUNT) {
       const downloads = await Promise.allSettled(
-        names.slice(offset, offset + CONCURRENT_DOWNLOAD_COUNT).map(downloadBatch),
+        names
+          .slice(offset, offset + CONCURRENT_DOWNLOAD_COUNT)
+          .map((name) => downloadBatch(name, isLimitedToBlob)),
       );
       for (const download of downloads) {
         if (download.status === 'rejected') throw download.reason;

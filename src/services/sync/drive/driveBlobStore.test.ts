@@ -104,6 +104,13 @@ describe('getBlob', () => {
     expect(await blobStore.getBlob('a')).toEqual(bytes);
   });
 
+  it('rejects a response that is shorter than the file', async () => {
+    server.api.addFile('a', CONTENT);
+    await blobStore.listBlobs();
+    server.queueFault({ status: 200, body: CONTENT.subarray(0, 100) });
+    await expect(blobStore.getBlob('a')).rejects.toMatchObject({ code: 'failed' });
+  });
+
   it('downloads a listed blob with one request', async () => {
     server.api.addFile('a', CONTENT);
     await blobStore.listBlobs();

@@ -1,20 +1,20 @@
 import { CloudError, type BlobStore } from '../blobStore';
-import { createDriveClient } from './driveClient';
+import { createDriveClient, type DriveFile } from './driveClient';
 import type { DriveOptions } from './driveTransport';
 
 /** Stores each blob as a file. Files that share a name are copies of one immutable blob. */
 export function createDriveBlobStore(options: DriveOptions): BlobStore {
   const client = createDriveClient(options);
   /** From the latest listing. It saves one request per download, and can be out of date. */
-  let listedFileIdsByName = new Map<string, string>();
+  let listedFilesByName = new Map<string, DriveFile>();
 
   return {
     getAccount: async () => ({ id: await client.getUserId() }),
 
     async listBlobs() {
       const files = await client.listFiles();
-      listedFileIdsByName = new Map(files.map(({ name, id }) => [name, id]));
-      return [...listedFileIdsByName.keys()];
+      listedFilesByName = new Map(files.map((file) => [file.name, file]));
+      return [...listedFilesByName.keys()];
     },
 
     async putBlob(name, bytes) {
@@ -23,11 +23,11 @@ export function createDriveBlobStore(options: DriveOptions): BlobStore {
     },
 
     async getBlob(name) {
-      const listedFileId = listedFileIdsByName.get(name);
-      const listedBytes = listedFileId ? await client.downloadFile(listedFileId) : null;
+      const listedFile = listedFilesByName.get(name);
+      const listedBytes = listedFile ? await client.downloadFile(listedFile) : null;
       if (listedBytes) return listedBytes;
-      for (const { id } of await client.findFiles(name)) {
-        const bytes = await client.downloadFile(id);
+      for (const file of await client.findFiles(name)) {
+        const bytes = await client.downloadFile(file);
         if (bytes) return bytes;
       }
       throw new CloudError('notFound', `No Drive file has the name ${name}`);

@@ -9,7 +9,12 @@ const FILES_PATH = '/drive/v3/files';
 const MAX_PAGE_SIZE = 1000;
 
 const aboutSchema = z.object({ user: z.object({ permissionId: z.string() }) });
-const fileSchema = z.object({ id: z.string(), name: z.string() });
+const fileSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  /** In bytes. Drive sends it as a decimal string. */
+  size: z.coerce.number().optional(),
+});
 const filePageSchema = z.object({
   files: z.array(fileSchema),
   nextPageToken: z.string().optional(),
@@ -25,8 +30,8 @@ export interface DriveClient {
   /** Drive allows several files with one name. */
   findFiles(name: string): Promise<DriveFile[]>;
   createFile(name: string, bytes: Uint8Array): Promise<void>;
-  /** Resolves null when `fileId` does not exist. */
-  downloadFile(fileId: string): Promise<Uint8Array | null>;
+  /** Resolves null when `file` no longer exists, and rejects when its content is incomplete. */
+  downloadFile(file: DriveFile): Promise<Uint8Array | null>;
   /** Succeeds when `fileId` does not exist. */
   deleteFile(fileId: string): Promise<void>;
 }
@@ -44,7 +49,7 @@ export function createDriveClient(options: DriveOptions): DriveClient {
     do {
       const response = await getResource(FILES_PATH, {
         spaces: 'appDataFolder',
-        fields: 'nextPageToken,incompleteSearch,files(id,name)',
+        fields: 'nextPageToken,incompleteSearch,files(id,name,size)',
         // Oldest first, so that an upload from another phone does not shift the remaining pages.
         orderBy: 'modifiedTime',
         pageSize: String(MAX_PAGE_SIZE),
@@ -73,10 +78,14 @@ export function createDriveClient(options: DriveOptions): DriveClient {
       await uploadFile(transport, name, bytes);
     },
 
-    async downloadFile(fileId) {
+    async downloadFile({ id, size }) {
       try {
-        const response = await getResource(getFilePath(fileId), { alt: 'media' });
-        return response.body;
+        const { body } = await getResource(getFilePath(id), { alt: 'media' });
+        // On Android, Expo's fetch resolves with the bytes it has when a connection drops mid-body.
+        if (size !== undefined && body.length !== size) {
+          throw new CloudError('failed', `body.length ${body.length} differs from size ${size}`);
+        }
+        return body;
       } catch (error) {
         if (hasCloudErrorCode(error, 'notFound')) return null;
         throw error;

@@ -103,8 +103,13 @@ export class MockDriveApi {
     const startIndex = Number(parameters.get('pageToken')?.replace('page+/=', '') ?? 0);
     const endIndex = startIndex + Math.min(pageSize, this.maxPageSize);
     const includesPageToken = parameters.get('fields')?.includes('nextPageToken') ?? true;
+    const includesSize = parameters.get('fields')?.includes('size') ?? false;
     return createJsonResponse({
-      files: matches.slice(startIndex, endIndex).map((file) => ({ id: file.id, name: file.name })),
+      files: matches.slice(startIndex, endIndex).map((file) => ({
+        id: file.id,
+        name: file.name,
+        size: includesSize ? String(file.content.length) : undefined,
+      })),
       nextPageToken:
         includesPageToken && endIndex < matches.length ? `page+/=${endIndex}` : undefined,
     });
