@@ -77,7 +77,11 @@ export const INTERFACE_CREDITS: readonly Credit[] = [
     licence: 'SIL Open Font License 1.1',
     url: 'https://github.com/IBM/plex',
   },
-  { source: 'Lucide © Lucide Contributors', licence: 'ISC', url: 'https://lucide.dev/license' },
+  {
+    source: 'Lucide © Lucide Icons and Contributors',
+    licence: 'ISC',
+    url: 'https://lucide.dev/license',
+  },
   {
     source: 'Unicode CLDR © Unicode, Inc.',
     licence: 'Unicode License v3',
