@@ -26,6 +26,14 @@ const ANDROID_WIDGET_DEFAULTS = {
 } as const;
 
 const ANDROID_WIDGET_OPTIONS: WithAndroidWidgetsParams = {
+  // A widget is drawn without the app's screens, which load these fonts at run time.
+  fonts: [
+    'fraunces/400Regular/Fraunces_400Regular',
+    'fraunces/500Medium/Fraunces_500Medium',
+    'fraunces/600SemiBold/Fraunces_600SemiBold',
+    'ibm-plex-mono/500Medium/IBMPlexMono_500Medium',
+    'ibm-plex-mono/600SemiBold/IBMPlexMono_600SemiBold',
+  ].map((fontPath) => require.resolve(`@expo-google-fonts/${fontPath}.ttf`)),
   widgets: [
     {
       ...ANDROID_WIDGET_DEFAULTS,
@@ -84,7 +92,7 @@ export const withProgressWidgets: ConfigPlugin<ProgressWidgetOptions> = (config,
         name: 'ProgressWidget',
         displayName: english.widgets.name,
         description: english.widgets.description,
-        ios: { supportedFamilies: ['systemSmall', 'systemMedium'] },
+        ios: { supportedFamilies: ['systemSmall', 'systemMedium'], contentMarginsDisabled: true },
       },
     ],
   };

@@ -21,6 +21,7 @@ import { DATABASE_NAME, type Services } from '@/services/services';
 import { createCloudProvider } from '@/services/sync/createCloudProvider';
 import { createSyncStore } from '@/services/sync/syncStore';
 import { calculateNativeSha256 } from '@/sync/nativeSha256';
+import { createWidgetPublisher } from '@/widgets/deviceWidgets';
 
 /** Wires the real adapters. */
 export function createDeviceServices(): Services {
@@ -51,5 +52,6 @@ export function createDeviceServices(): Services {
     placeSearch: createNativePlaceSearch(networkMonitor),
     cloudProvider,
     syncStore: createSyncStore(cloudProvider.blobStore, calculateNativeSha256),
+    widgetPublisher: createWidgetPublisher(),
   };
 }

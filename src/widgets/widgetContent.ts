@@ -9,7 +9,8 @@ import { calculateListProgress } from '@/domain/rounds/rounds';
 import type { WidgetContent } from '@/domain/widgetSnapshot';
 import type { Formatter } from '@/i18n/createFormatter';
 
-export const APP_URL = 'cairnbook://';
+const APP_NAME = 'Cairnbook';
+const APP_URL = 'cairnbook://';
 
 export interface WidgetSources {
   t: TFunction;
@@ -20,8 +21,8 @@ export interface WidgetSources {
   peaksById: PeaksById;
 }
 
-/** The skyline of a widget that has no peaks of the user's to draw. */
-export function createDefaultSkyline(): SkylineMountain[] {
+/** The skyline of a widget that shows no list. */
+function createDefaultSkyline(): SkylineMountain[] {
   const peakIds = new Set(BUILT_IN_LISTS.find((list) => list.id === 'alps-4000')?.peakIds);
   return createSkyline(CATALOG_PEAKS.filter((peak) => peakIds.has(peak.id)));
 }
@@ -55,11 +56,10 @@ function createListContent(
   };
 }
 
-function createTotalContent({ t, formatter, ascents, peaksById }: WidgetSources): WidgetContent {
-  const peakIds = [...ascents.daysByPeakId.keys()];
-  const peaks = resolvePeaks(peakIds, peaksById);
+function createTotalContent({ t, formatter, ascents }: WidgetSources): WidgetContent {
+  const peakCount = ascents.daysByPeakId.size;
   const title = t('widgets.peaksClimbed');
-  const count = formatter.formatNumber(peakIds.length);
+  const count = formatter.formatNumber(peakCount);
   const detail = t('common.dayCount', { count: ascents.days.length });
   return {
     caption: t('common.appName'),
@@ -70,8 +70,8 @@ function createTotalContent({ t, formatter, ascents, peaksById }: WidgetSources)
     accessibilityLabel: formatter.joinList([title, count, detail]),
     url: `${APP_URL}stats`,
     direction: formatter.direction,
-    mountains: peaks.length > 0 ? createSkyline(peaks) : createDefaultSkyline(),
-    filledFraction: peaks.length > 0 ? 1 : 0,
+    mountains: createDefaultSkyline(),
+    filledFraction: peakCount > 0 ? 1 : 0,
   };
 }
 
@@ -95,6 +95,22 @@ export function createLockedContent({
     accessibilityLabel: formatter.joinList([caption, title, detail]),
     url: `${APP_URL}settings/widget`,
     direction: formatter.direction,
+    mountains: createDefaultSkyline(),
+    filledFraction: 0,
+  };
+}
+
+/** For a widget that is added before the app has published, when no language is known. */
+export function createInitialContent(): WidgetContent {
+  return {
+    caption: '',
+    title: APP_NAME,
+    count: '',
+    countSuffix: '',
+    detail: '',
+    accessibilityLabel: APP_NAME,
+    url: APP_URL,
+    direction: 'ltr',
     mountains: createDefaultSkyline(),
     filledFraction: 0,
   };
