@@ -9,6 +9,9 @@ jest.mock('react-native-reanimated', () => {
     ...reanimated,
     // The library's mock returns a new value on each render.
     useSharedValue: (initialValue: unknown) => useState(reanimated.useSharedValue(initialValue))[0],
+    // react-native-reorderable-list calls an animated ref as a function, and composes handlers.
+    useAnimatedRef: () => useState(() => Object.assign(() => {}, { current: null }))[0],
+    useComposedEventHandler: () => undefined,
   };
 });
 jest.mock('@gorhom/bottom-sheet', () => ({
