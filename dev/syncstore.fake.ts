@@ -2,7 +2,14 @@ import { calculateContentHash } from '@/domain/records/recordVersion';
 import { type BlobStore, CloudError, type CloudProvider } from '@/services/sync/blobStore';
 import { createSyncStore, type HashFunction, type SyncStore } from '@/services/sync/syncStore';
 
-export const FAKE_CLOUD_MODES = ['available', 'slow', 'signedOut', 'full', 'offline'] as const;
+export const FAKE_CLOUD_MODES = [
+  'available',
+  'slow',
+  'signedOut',
+  'full',
+  'offline',
+  'failing',
+] as const;
 export type FakeCloudMode = (typeof FAKE_CLOUD_MODES)[number];
 
 export type FakeConsentMode = 'grant' | 'cancel' | 'fail';
@@ -48,6 +55,7 @@ export function createFakeCloud({
   async function openAccountBlobs(): Promise<Map<string, Uint8Array>> {
     if (mode === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_CLOUD_DELAY_MS));
     if (mode === 'signedOut' || mode === 'offline') throw new CloudError(mode, `mode is ${mode}`);
+    if (mode === 'failing') throw new CloudError('failed', 'mode is failing');
     const blobs = storage.get(accountId) ?? new Map<string, Uint8Array>();
     storage.set(accountId, blobs);
     return blobs;
