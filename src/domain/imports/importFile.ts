@@ -5,6 +5,16 @@ export interface ImportFile {
   readBytes(): Promise<Uint8Array>;
 }
 
+/** Returns a file that reads `file` at most once, so that it outlives a temporary copy. */
+export function cacheFileBytes(file: ImportFile): ImportFile {
+  let bytesPromise: Promise<Uint8Array> | undefined;
+  return {
+    name: file.name,
+    sizeBytes: file.sizeBytes,
+    readBytes: () => (bytesPromise ??= file.readBytes()),
+  };
+}
+
 export interface ImportTaskOptions {
   /** Awaited between slices of work, so that the JavaScript thread stays responsive. */
   yieldToEventLoop(): Promise<void>;

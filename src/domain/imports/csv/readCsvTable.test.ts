@@ -33,6 +33,30 @@ describe('readCsvTable', () => {
     expect(await readCells(bytes)).toEqual([EXPECTED_CELLS]);
   });
 
+  it.each(['Crème', 'Søren', 'niño', 'très tôt', 'på toppen', 'città'])(
+    'keeps the accents of %j in a small Windows-1252 file',
+    async (notes) => {
+      const bytes = Buffer.from(`Date,Peak,Notes\n2024-06-15,Zumsteinspitze,${notes}`, 'latin1');
+
+      expect((await readCells(bytes))[0]?.[2]).toBe(notes);
+    },
+  );
+
+  it.each([
+    [{ languageTag: 'cs' }, 'Sněžka'],
+    [{ languageTag: 'en', encoding: 'windows-1250' }, 'Sněžka'],
+    [{ languageTag: 'en' }, 'Snìžka'],
+  ])('decodes a Latin code page with the options %j', async (options, expectedName) => {
+    const file = buildCsvFile(Buffer.from('Date,Peak\n2024-06-15,Sn\xec\x9eka', 'latin1'));
+    const { rows } = await readCsvTable(file, { ...TEST_OPTIONS, ...options });
+
+    expect(rows[0]?.cells[1]).toBe(expectedName);
+  });
+
+  it.each(['Dom', 'Mönch'])('names no legacy encoding for %j in UTF-8', async (name) => {
+    expect((await readTable(`Date,Peak\n2024-06-15,${name}`)).legacyEncoding).toBeNull();
+  });
+
   it('decodes Shift_JIS', async () => {
     const bytes = Buffer.from('93fa95742c8e5296bc0a323032342f362f31352c95788e6d8e52', 'hex');
 

@@ -6,7 +6,7 @@ import { decodeText } from './decodeText';
 import { parseRows } from './parseRows';
 import { visitInSlices, yieldOrCancel } from './slicedWork';
 import { detectColumnMapping, findTableStart, hasText } from './tableLayout';
-import type { CsvRow, CsvTable, IgnoredRow } from './types';
+import type { CsvRow, CsvTable, DecodingOptions, IgnoredRow } from './types';
 import { createTermKey, isTotalsLabel } from './vocabulary';
 
 export const MAX_CSV_BYTES = 10 * 1024 * 1024;
@@ -32,17 +32,17 @@ function checkRowCount(rowCount: number, maxRowCount: number): void {
   );
 }
 
-async function readText(file: ImportFile, options: ImportTaskOptions): Promise<string> {
+async function readText(file: ImportFile, options: ImportTaskOptions & DecodingOptions) {
   checkSize(file.sizeBytes);
   const bytes = await file.readBytes();
   // An Android content provider can report a size of 0.
   checkSize(bytes.length);
-  const text = decodeText(bytes);
+  const { text, legacyEncoding } = decodeText(bytes, options);
   await yieldOrCancel(options);
   if (text.includes('\0')) {
     throw new CsvFileError('notText', `file ${file.name} contains NUL characters`);
   }
-  return text;
+  return { text, legacyEncoding };
 }
 
 function findIgnoreReason({ cells }: CsvRow, headers: readonly string[]) {
@@ -62,9 +62,9 @@ function isExportHeader(headers: readonly string[]): boolean {
 /** Reads `file` into a table. Rejects with `CsvFileError` or `ImportCancelledError`. */
 export async function readCsvTable(
   file: ImportFile,
-  options: ImportTaskOptions,
+  options: ImportTaskOptions & DecodingOptions,
 ): Promise<CsvTable> {
-  const text = await readText(file, options);
+  const { text, legacyEncoding } = await readText(file, options);
   const { rows: parsedRows, delimiter } = await parseRows(text, MAX_PARSED_ROW_COUNT, options);
   checkRowCount(parsedRows.length, MAX_PARSED_ROW_COUNT);
 
@@ -94,5 +94,6 @@ export async function readCsvTable(
     detectedMapping: detectColumnMapping(headers),
     delimiter,
     isAppExport: isExportHeader(headers),
+    legacyEncoding,
   };
 }

@@ -32,6 +32,20 @@ export interface IgnoredRow extends CsvRow {
   reason: 'title' | 'repeatedHeader' | 'totals';
 }
 
+export interface DecodingOptions {
+  /** The user's language. Its Windows code page decides between similar encodings. */
+  languageTag?: string;
+  /** The user's choice, which replaces detection. */
+  encoding?: string;
+}
+
+export interface LegacyEncoding {
+  /** The name in the Encoding Standard, in lower case. */
+  name: string;
+  /** The bytes around the first non-ASCII one, by which the user can compare encodings. */
+  excerptBytes: Uint8Array;
+}
+
 export interface CsvTable {
   /** One entry per column. All are empty when the file has no header row. */
   headers: readonly string[];
@@ -41,6 +55,8 @@ export interface CsvTable {
   delimiter: string;
   /** The header is that of the app's own export. */
   isAppExport: boolean;
+  /** Null when the file is Unicode or ASCII. */
+  legacyEncoding: LegacyEncoding | null;
 }
 
 /** `yearFirst` affects only dates with a two-digit year, and is never detected. */

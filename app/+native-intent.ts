@@ -1,0 +1,1 @@
+export { routeIncomingUrl as redirectSystemPath } from '@/store/importStore';
