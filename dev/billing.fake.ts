@@ -109,6 +109,10 @@ export function createFakeBilling({ clock, initialState }: FakeBillingOptions): 
         setState({ pendingProduct: product });
         return { outcome: 'pending' };
       }
+      // As on the App Store, a downgrade waits for the next renewal.
+      if (product === 'monthly' && readEntitlement().product === 'annual') {
+        return { outcome: 'scheduled', entitlement: readEntitlement() };
+      }
       grantProduct(product);
       return { outcome: 'purchased', entitlement: readEntitlement() };
     },

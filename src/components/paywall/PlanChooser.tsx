@@ -12,6 +12,7 @@ import type { StoreProduct } from '@/services/billing/billing';
 import { PlanOption } from './PlanOption';
 import { createPlans, findSelectedPlan, type Plan } from './plans';
 import { PurchaseNotice } from './PurchaseNotice';
+import { canSubscriptionRenew } from './subscriptionStatus';
 import type { Purchase } from './usePurchase';
 
 interface PlanChooserProps {
@@ -43,8 +44,7 @@ export function PlanChooser({ products, purchase, isRestoring }: PlanChooserProp
 
   function getTerms({ product }: Plan) {
     if (product !== 'lifetime') return t('paywall.renewalTerms');
-    const hasRenewingSubscription = entitlement.pro && entitlement.willRenew !== false;
-    return hasRenewingSubscription
+    return canSubscriptionRenew(entitlement)
       ? t('subscription.notice.redundant.message')
       : t('paywall.lifetimeTerms');
   }

@@ -16,7 +16,7 @@ import { useEntitlement } from '@/hooks/entitlement';
 import { BenefitSection } from './BenefitList';
 import { RestoreRow } from './RestoreRow';
 import { SubscriptionNotice } from './SubscriptionNotice';
-import { findSubscriptionProblem } from './subscriptionStatus';
+import { findSubscriptionProblem, isSubscribed } from './subscriptionStatus';
 import { useManageSubscription } from './useManageSubscription';
 import { useSubscriptionText } from './useSubscriptionText';
 
@@ -26,7 +26,6 @@ export function SubscriptionScreen() {
   const { name, detail } = useSubscriptionText();
   const manageSubscription = useManageSubscription();
   const problem = findSubscriptionProblem(entitlement);
-  const isSubscribed = entitlement.pro && entitlement.product !== 'lifetime';
   const isFreeTier = !entitlement.pro && !entitlement.hasLapsed && !entitlement.isSuspended;
 
   return (
@@ -51,14 +50,14 @@ export function SubscriptionScreen() {
         </Card>
         {problem && <SubscriptionNotice problem={problem} />}
         <RowCard>
-          {(isSubscribed || entitlement.isSuspended) && (
+          {(isSubscribed(entitlement) || entitlement.isSuspended) && (
             <MenuRow
               icon={ArrowLeftRight}
               label={t('subscription.changePlan')}
               onPress={() => openPaywall()}
             />
           )}
-          {isSubscribed && !problem && (
+          {isSubscribed(entitlement) && !problem && (
             <MenuRow
               icon={ExternalLink}
               label={t('subscription.manage')}

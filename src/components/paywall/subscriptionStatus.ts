@@ -29,3 +29,12 @@ export function findSubscriptionProblem(entitlement: Entitlement): SubscriptionP
   if (entitlement.isInGracePeriod) return 'grace';
   return entitlement.redundantSubscription ? 'redundant' : null;
 }
+
+/** True when the store can charge for a subscription again. A suspended one can resume. */
+export function canSubscriptionRenew(entitlement: Entitlement): boolean {
+  return entitlement.isSuspended || (isSubscribed(entitlement) && entitlement.willRenew !== false);
+}
+
+export function isSubscribed({ pro, product }: Entitlement): boolean {
+  return pro && product !== 'lifetime';
+}

@@ -1,0 +1,70 @@
+import type { OwnedProduct, ProProduct } from '@/domain/entitlement';
+
+import { FAKE_PRODUCTS, type FakeBillingMode } from '../../dev/billing.fake';
+import { matchText, type PreviewApp } from '../support/previewApp';
+import type { Scenes } from '../support/scenes';
+
+const PAYWALL_URL = '/paywall?feature=moreLists';
+const SUBSCRIPTION_URL = '/settings/subscription';
+
+async function openPaywall(app: PreviewApp, mode: FakeBillingMode) {
+  await app.applyControl('store', mode);
+  await app.navigateTo(PAYWALL_URL);
+}
+
+async function buyProduct(app: PreviewApp, product: ProProduct) {
+  const price = FAKE_PRODUCTS.find((offered) => offered.product === product)?.displayPrice ?? '';
+  await app.page.getByRole('radio', { name: matchText(price) }).click();
+  await app.pressControl(app.t(`paywall.plan.${product}.buy`, { price }));
+}
+
+async function buyInMode(app: PreviewApp, mode: FakeBillingMode) {
+  await app.navigateTo(PAYWALL_URL);
+  await app.applyControl('store', mode);
+  await buyProduct(app, 'annual');
+}
+
+async function openAsSubscriber(
+  app: PreviewApp,
+  url: string,
+  changes: Partial<Omit<OwnedProduct, 'product'>> = {},
+) {
+  await app.applyControl('pro', 'annual');
+  await app.page.evaluate((value) => cairnbookDev.fakes.billing.updateSubscription(value), changes);
+  await app.navigateTo(url);
+}
+
+export default {
+  paywall: (app) => app.navigateTo(PAYWALL_URL),
+  'paywall-certificates': (app) => app.navigateTo('/paywall?feature=certificates'),
+  'paywall-loading': (app) => openPaywall(app, 'slow'),
+  'paywall-offline': (app) => openPaywall(app, 'offline'),
+  'paywall-purchasing': (app) => buyInMode(app, 'slow'),
+  'paywall-failed': (app) => buyInMode(app, 'fail'),
+  'paywall-pending': (app) => buyInMode(app, 'pending'),
+  'paywall-change-plan': (app) => openAsSubscriber(app, '/paywall'),
+  'paywall-suspended': (app) => openAsSubscriber(app, PAYWALL_URL, { state: 'suspended' }),
+  async 'paywall-scheduled'(app) {
+    await openAsSubscriber(app, '/paywall');
+    await buyProduct(app, 'monthly');
+  },
+  async 'paywall-lifetime-while-subscribed'(app) {
+    await openAsSubscriber(app, '/paywall');
+    await buyProduct(app, 'lifetime');
+  },
+  'paywall-gate': (app) => app.navigateTo('/edit-list'),
+  'subscription-free': (app) => app.navigateTo(SUBSCRIPTION_URL),
+  'subscription-renewing': (app) => openAsSubscriber(app, SUBSCRIPTION_URL),
+  'subscription-ending': (app) => openAsSubscriber(app, SUBSCRIPTION_URL, { willRenew: false }),
+  'subscription-grace': (app) => openAsSubscriber(app, SUBSCRIPTION_URL, { state: 'gracePeriod' }),
+  'subscription-suspended': (app) =>
+    openAsSubscriber(app, SUBSCRIPTION_URL, { state: 'suspended' }),
+  async 'subscription-lapsed'(app) {
+    await openAsSubscriber(app, SUBSCRIPTION_URL);
+    await app.applyControl('pro', 'expire');
+  },
+  async 'subscription-lifetime'(app) {
+    await app.applyControl('pro', 'lifetime');
+    await app.navigateTo(SUBSCRIPTION_URL);
+  },
+} satisfies Scenes;
