@@ -1,5 +1,6 @@
 import { type QueryClient, useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 
+import { type DayDraft, deleteDayDraft, writeDayDraft } from '@/services/dayDraft';
 import type { PhotoSource } from '@/services/photoPicker';
 
 import { useServices } from './runtime';
@@ -27,11 +28,18 @@ type AddPhotoResult = { outcome: 'added'; photoPath: string } | { outcome: 'canc
 
 /** Takes or chooses a photo and stores it. The file is removed at the next launch if no day uses it. */
 export function useAddPhoto() {
-  const { photoPicker, photoStore } = useServices();
+  const { photoPicker, photoStore, storage } = useServices();
   return useMutation({
     mutationKey: ADD_PHOTO_MUTATION_KEY,
-    mutationFn: async (source: PhotoSource): Promise<AddPhotoResult> => {
-      const result = await photoPicker.pickPhoto(source);
+    mutationFn: async ({
+      source,
+      draft,
+    }: {
+      source: PhotoSource;
+      draft: DayDraft;
+    }): Promise<AddPhotoResult> => {
+      await writeDayDraft(storage, draft);
+      const result = await photoPicker.pickPhoto(source).finally(() => deleteDayDraft(storage));
       if (result.outcome !== 'picked') return result;
       return { outcome: 'added', photoPath: await photoStore.importPhoto(result.uri) };
     },

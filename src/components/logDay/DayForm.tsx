@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
+import { useEffect } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +17,7 @@ import { createDayFormSchema, type DayFormValues } from '@/domain/days/dayForm';
 import type { DayOut } from '@/domain/days/dayOut';
 import { useIsLargeText, useToday } from '@/hooks/device';
 import { useIsAddingPhoto } from '@/hooks/photos';
+import { takeRecoveredValues } from '@/store/recoveredFormStore';
 
 import { CompanionsSection } from './CompanionsSection';
 import { PeaksSection } from './PeaksSection';
@@ -52,6 +54,12 @@ export function DayForm({ initialValues, storedDay, onAddAnother }: DayFormProps
     resolver: zodResolver(createDayFormSchema(today, storedDay?.date)),
     mode: 'onChange',
   });
+  const { reset } = form;
+  useEffect(() => {
+    const recoveredValues = takeRecoveredValues();
+    if (recoveredValues) reset(recoveredValues, { keepDefaultValues: true });
+  }, [reset]);
+
   const { isDirty, errors } = form.formState;
   const { discardDialog, allowLeaving } = useDiscardGuard(isDirty);
   const submission = useDaySubmission({ storedDay, allowLeaving, onAddAnother });
@@ -107,7 +115,7 @@ export function DayForm({ initialValues, storedDay, onAddAnother }: DayFormProps
           <PeaksSection />
           <ConditionsSection />
           <CompanionsSection />
-          <PhotoNotesSection />
+          <PhotoNotesSection dayId={storedDay?.id ?? null} />
           {!storedDay && isLargeText && addAnotherButton}
         </ScreenScroll>
       </FormProvider>

@@ -1,5 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { useState } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +12,7 @@ import { Section } from '@/components/ui/Section';
 import { Spinner } from '@/components/ui/Spinner';
 import { SpringTouchable } from '@/components/ui/SpringTouchable';
 import { TextField } from '@/components/ui/TextField';
+import type { DayFormValues } from '@/domain/days/dayForm';
 import { useIsLargeText } from '@/hooks/device';
 import { useAddPhoto } from '@/hooks/photos';
 import { useServices } from '@/hooks/runtime';
@@ -36,10 +38,11 @@ function NotesField() {
   );
 }
 
-export function PhotoNotesSection() {
+export function PhotoNotesSection({ dayId }: { dayId: string | null }) {
   const { t } = useTranslation();
   const { photoPicker } = useServices();
   const { value: photoPath, setValue: setPhotoPath } = useDayField('photoPath');
+  const { getValues } = useFormContext<DayFormValues>();
   const addPhoto = useAddPhoto();
   const isLargeText = useIsLargeText();
   // Null while the sheet is closed.
@@ -50,12 +53,15 @@ export function PhotoNotesSection() {
   }
 
   function pickPhoto(source: PhotoSource) {
-    addPhoto.mutate(source, {
-      onSuccess(result) {
-        if (result.outcome === 'added') setPhotoPath(result.photoPath);
-        if (result.outcome === 'denied') setDeniedSources([source]);
+    addPhoto.mutate(
+      { source, draft: { dayId, values: getValues() } },
+      {
+        onSuccess(result) {
+          if (result.outcome === 'added') setPhotoPath(result.photoPath);
+          if (result.outcome === 'denied') setDeniedSources([source]);
+        },
       },
-    });
+    );
   }
 
   const tileClasses = isLargeText ? 'min-h-28 w-full' : 'min-h-28 w-28';
