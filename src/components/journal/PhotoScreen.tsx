@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { useLocalSearchParams } from 'expo-router';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,7 @@ import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { usePhotoUri } from '@/hooks/photos';
 
-const IMAGE_STYLE = { flex: 1 };
+import { ZoomablePhoto } from './ZoomablePhoto';
 
 export function PhotoScreen() {
   const { t } = useTranslation();
@@ -16,15 +15,7 @@ export function PhotoScreen() {
   const uri = usePhotoUri(photoPath);
   return (
     <Screen header={<NavigationBar title={t('photo.title')} isModal />}>
-      {uri ? (
-        <Image
-          source={{ uri }}
-          accessible
-          alt={t('photo.title')}
-          contentFit="contain"
-          style={IMAGE_STYLE}
-        />
-      ) : null}
+      {uri ? <ZoomablePhoto uri={uri} /> : null}
       {uri === null && (
         <ScreenScroll>
           <EmptyView
