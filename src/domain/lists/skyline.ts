@@ -15,8 +15,11 @@ const SPINE_POINTS = [
   [0.08, 1],
 ] as const;
 
-/** Two SVG paths in a SKYLINE_WIDTH × SKYLINE_HEIGHT box. The shade is drawn over the body. */
+/** A triangle in a SKYLINE_WIDTH × SKYLINE_HEIGHT box. The shade path is drawn over the body path. */
 export interface SkylineMountain {
+  summitX: number;
+  height: number;
+  halfWidth: number;
   bodyPath: string;
   shadePath: string;
 }
@@ -47,6 +50,9 @@ function createMountain(summitX: number, height: number, minHalfWidth: number): 
     summitY + descent * height,
   ]);
   return {
+    summitX,
+    height,
+    halfWidth,
     bodyPath: formatPath([[summitX - halfWidth, SKYLINE_HEIGHT], summit, eastFoot]),
     shadePath: formatPath([summit, ...spine, eastFoot]),
   };

@@ -1,0 +1,94 @@
+import type { HeightUnit } from '@/domain/units';
+import { buildPeak } from '@/testing/builders';
+
+import { createFormatter } from './createFormatter';
+import { createTranslator } from './createTranslator';
+import { LANGUAGE_TAGS, type LanguageTag } from './languages';
+import { loadPluralRules } from './pluralRules';
+
+function buildFormatter(languageTag: LanguageTag, regionCode = 'GB', heightUnit: HeightUnit = 'm') {
+  return createFormatter({
+    t: createTranslator(languageTag).t,
+    languageTag,
+    regionCode,
+    heightUnit,
+  });
+}
+
+describe('plural rules without Intl.Locale, as on Hermes', () => {
+  const localeDescriptor = Object.getOwnPropertyDescriptor(Intl, 'Locale') ?? {};
+  beforeAll(() => Reflect.deleteProperty(Intl, 'Locale'));
+  afterAll(() => Object.defineProperty(Intl, 'Locale', localeDescriptor));
+
+  test.each<[LanguageTag, number, string]>([
+    ['ru', 21, 'one'],
+    ['ru', 1003, 'few'],
+    ['ar', 2, 'two'],
+    ['cy', 6, 'many'],
+    ['pt', 0, 'other'],
+    ['pt-BR', 0, 'one'],
+    ['zh-Hant', 1, 'other'],
+  ])('%s puts %i in the category %s', (languageTag, count, expectedCategory) => {
+    expect(new Intl.PluralRules(loadPluralRules(languageTag)).select(count)).toBe(expectedCategory);
+  });
+
+  test.each(LANGUAGE_TAGS)('%s resolves to its own rules', (languageTag) => {
+    const pluralLocale = loadPluralRules(languageTag);
+    expect(new Intl.PluralRules(pluralLocale).resolvedOptions().locale).toBe(pluralLocale);
+  });
+
+  test('French uses the singular for zero', () => {
+    expect(createTranslator('fr').t('common.peakCount', { count: 0 })).toBe('0 sommet');
+  });
+});
+
+test.each<[LanguageTag, string, string]>([
+  ['en', 'GB', '2 Aug 2026'],
+  ['en', 'US', 'Aug 2, 2026'],
+  ['fr', 'CA', '2 août 2026'],
+  ['ja', 'JP', '2026/08/02'],
+])('formats a date in %s-%s', (languageTag, regionCode, expectedText) => {
+  expect(buildFormatter(languageTag, regionCode).formatCalendarDate('2026-08-02')).toBe(
+    expectedText,
+  );
+});
+
+test('keeps the Gregorian year in Persian, in Persian digits', () => {
+  expect(buildFormatter('fa').formatCalendarDate('2026-08-02')).toContain('۲۰۲۶');
+});
+
+test('converts a height to whole feet', () => {
+  expect(buildFormatter('en', 'US', 'ft').formatHeight(4401.2)).toBe('14,440 ft');
+});
+
+test('writes a negative temperature with a minus sign', () => {
+  expect(buildFormatter('fr').formatTemperature(-3.5)).toBe('−3,5 °C');
+});
+
+test('names the southern and western hemispheres', () => {
+  expect(
+    buildFormatter('en').formatCoordinates(buildPeak({ lat: -32.6532, lon: -70.0109 })),
+  ).toEqual(['32.6532° S', '70.0109° W']);
+});
+
+test('sorts names by the rules of the language', () => {
+  expect(['Zugspitze', 'Ötztal'].sort(buildFormatter('sv').compareNames)).toEqual([
+    'Zugspitze',
+    'Ötztal',
+  ]);
+  expect(['Zugspitze', 'Ötztal'].sort(buildFormatter('de').compareNames)).toEqual([
+    'Ötztal',
+    'Zugspitze',
+  ]);
+});
+
+test('isolates an inserted name in a right-to-left language', () => {
+  expect(createTranslator('he').t('common.addNamed', { name: 'Ben Nevis' })).toContain(
+    '\u2068Ben Nevis\u2069',
+  );
+});
+
+test('inserts markup and translation syntax as plain text', () => {
+  const name = '<b>& $t(common.add) {{name}}';
+  expect(createTranslator('en').t('common.addNamed', { name })).toBe(`Add ${name}`);
+});
