@@ -36,6 +36,11 @@ export default {
     await openSampleMap(app, 'munros');
     await app.applyControl('network', 'offline');
   },
+  async 'map-tiles-failed'(app) {
+    await app.page.evaluate(() => void Object.assign(cairnbookDev.fakes, { TileMap: () => null }));
+    await openMapWithLists(app, 'munros');
+    await app.findControl(app.t('map.retryTiles')).waitFor();
+  },
   async 'map-peak-climbed'(app) {
     await openSampleMap(app, 'munros');
     await app.navigateTo(`/map?peakId=${BEN_NEVIS_ID}`);

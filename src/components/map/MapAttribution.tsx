@@ -11,7 +11,7 @@ export function MapAttribution({ mapKind }: { mapKind: MapKind }) {
   const { t } = useTranslation();
   if (mapKind === 'tiles') return <View className="pointer-events-none h-9" />;
   return (
-    <View className="pointer-events-none px-4 py-1">
+    <View className="pointer-events-none mt-2 self-start rounded-t-lg mx-4 bg-surface py-0.5 px-2">
       <AppText variant="tab" color="textMuted" style={CREDIT_STYLE}>
         {t('map.attribution')}
       </AppText>

@@ -14,11 +14,13 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { MAX_ZOOM, MIN_ZOOM } from '@/domain/map/camera';
 import type { MapViewControls } from '@/hooks/map/useMapViewControls';
+import { useFloatingShadow } from '@/theme/colors';
 
 import { GEOGRAPHIC_DIRECTION } from './geographicDirection';
 import { MapScaleBar } from './MapScaleBar';
 import { PassThroughView } from './PassThroughView';
 
+const BUTTON_BAR_CLASSES = 'flex-row rounded-full border border-border bg-surface px-1';
 const PAN_BUTTONS = [
   { direction: 'west', icon: ArrowLeft, stepX: -1, stepY: 0 },
   { direction: 'north', icon: ArrowUp, stepX: 0, stepY: -1 },
@@ -30,6 +32,7 @@ const PAN_BUTTONS = [
 export function MapControls({ viewControls }: { viewControls: MapViewControls }) {
   const { t } = useTranslation();
   const { viewport, panBy, zoomBy, fitPins } = viewControls;
+  const shadow = useFloatingShadow();
   const { zoom } = viewport.camera;
   const [arePanButtonsShown, setArePanButtonsShown] = useState(false);
 
@@ -38,9 +41,10 @@ export function MapControls({ viewControls }: { viewControls: MapViewControls })
       <MapScaleBar camera={viewport.camera} />
       <PassThroughView className="gap-1.5">
         {arePanButtonsShown && (
-          <View className="flex-row gap-1.5" style={GEOGRAPHIC_DIRECTION}>
+          <View className={BUTTON_BAR_CLASSES} style={[shadow, GEOGRAPHIC_DIRECTION]}>
             {PAN_BUTTONS.map(({ direction, icon, stepX, stepY }) => (
               <IconButton
+                variant="plain"
                 key={direction}
                 icon={icon}
                 label={t(`map.pan.${direction}`)}
@@ -49,20 +53,23 @@ export function MapControls({ viewControls }: { viewControls: MapViewControls })
             ))}
           </View>
         )}
-        <View className="flex-row gap-1.5">
+        <View className={BUTTON_BAR_CLASSES} style={shadow}>
           <IconButton
+            variant="plain"
             icon={arePanButtonsShown ? X : Move}
             label={arePanButtonsShown ? t('map.pan.hide') : t('map.pan.show')}
             onPress={() => setArePanButtonsShown(!arePanButtonsShown)}
           />
-          <IconButton icon={Scan} label={t('map.fit')} onPress={fitPins} />
+          <IconButton variant="plain" icon={Scan} label={t('map.fit')} onPress={fitPins} />
           <IconButton
+            variant="plain"
             icon={Minus}
             label={t('map.zoomOut')}
             isDisabled={zoom <= MIN_ZOOM}
             onPress={() => zoomBy(-1)}
           />
           <IconButton
+            variant="plain"
             icon={Plus}
             label={t('map.zoomIn')}
             isDisabled={zoom >= MAX_ZOOM}

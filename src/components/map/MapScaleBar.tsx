@@ -16,9 +16,9 @@ export function MapScaleBar({ camera }: { camera: Camera }) {
       accessible
       role="img"
       aria-label={t('map.scale', { distance: distanceText })}
-      className="pointer-events-none shrink gap-0.5"
+      className="pointer-events-none shrink items-start gap-0.5"
     >
-      <AppText variant="caption" maxFontSizeMultiplier={1.3}>
+      <AppText variant="caption" maxFontSizeMultiplier={1.3} className="rounded bg-surface px-1">
         {distanceText}
       </AppText>
       <View className="h-1.5 flex-row border border-text bg-surface" style={{ width }}>

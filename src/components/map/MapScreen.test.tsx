@@ -1,7 +1,8 @@
-import { applyChange, navigateTo, pressControl, renderApp } from '@/testing/renderApp';
+import { advanceTime, applyChange, navigateTo, pressControl, renderApp } from '@/testing/renderApp';
 
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { FOCUS_DELAY_MS } from '@/components/ui/Overlay';
 import * as pinsModule from '@/domain/map/pins';
 import { createUpsert } from '@/domain/records/logRecord';
 import { BEN_LOMOND_ID, BEN_NEVIS_ID, buildRoundStart, MATTERHORN_ID } from '@/testing/builders';
@@ -116,6 +117,16 @@ describe('the peak card', () => {
     await activatePin(/^Mount Marcy/);
     await pressControl('View peak');
     expect(screen.getByRole('button', { name: 'Log a day here' })).toBeOnTheScreen();
+  });
+
+  it('returns screen reader focus to its pin when it closes', async () => {
+    const { services } = await renderApp({ url: '/map', records: ADIRONDACK_LOG });
+    await activatePin('Algonquin Peak, not climbed');
+    await pressControl('Close');
+    await advanceTime(FOCUS_DELAY_MS);
+    expect(services.accessibilityMonitor.focusedViews.at(-1)?.props['aria-label']).toBe(
+      'Algonquin Peak, not climbed',
+    );
   });
 
   it('opens from a row of the list of pins', async () => {

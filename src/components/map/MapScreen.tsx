@@ -2,7 +2,6 @@ import { useCallback } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Screen } from '@/components/ui/Screen';
 import type { Pin } from '@/domain/map/pins';
 import { useBackButton } from '@/hooks/map/useBackButton';
 import { useMapKind } from '@/hooks/map/useMapKind';
@@ -23,14 +22,14 @@ export function MapScreen() {
   const safeArea = useSafeAreaInsets();
   const mapPins = useMapPins();
   const mapKind = useMapKind();
-  const { pins, selectedPin, selectPeak, isListShown, setIsListShown } = mapPins;
   const viewControls = useMapViewControls(mapPins);
+  const { pins, selectedPin, selectPeak, isListShown, setIsListShown } = mapPins;
 
-  const dismissTopView = useCallback(
+  const closeTopView = useCallback(
     () => (isListShown ? setIsListShown(false) : selectPeak(null)),
     [isListShown, setIsListShown, selectPeak],
   );
-  useBackButton(isListShown || selectedPin !== null ? dismissTopView : null);
+  useBackButton(isListShown || selectedPin ? closeTopView : null);
 
   function showPinOnMap(pin: Pin) {
     setIsListShown(false);
@@ -38,44 +37,40 @@ export function MapScreen() {
     viewControls.focusPin(pin);
   }
 
-  if (isListShown && pins.length > 0) {
-    return (
-      <Screen header={<MapFilterBar mapPins={mapPins} />}>
-        <PinList resetKey={mapPins.list?.id} pins={pins} onPinPress={showPinOnMap} />
-      </Screen>
-    );
-  }
-
-  const horizontalInset = Math.max(safeArea.left, safeArea.right);
+  const paddingHorizontal = Math.max(safeArea.left, safeArea.right);
   return (
-    <View className="flex-1 bg-mapWater" onLayout={viewControls.onLayout}>
-      <PassThroughView
-        className="z-10"
-        style={{ paddingTop: safeArea.top, paddingHorizontal: horizontalInset }}
-      >
+    <View className="flex-1 bg-background" onLayout={viewControls.onLayout}>
+      {/* The filter comes first for screen readers, and is drawn above the map. */}
+      <PassThroughView className="z-10" style={{ paddingTop: safeArea.top, paddingHorizontal }}>
         {pins.length > 0 && (
           <MapFilterBar mapPins={mapPins}>
-            <MapNotice mapKind={mapKind} />
+            {!isListShown && <MapNotice mapKind={mapKind} />}
           </MapFilterBar>
         )}
       </PassThroughView>
-      <MapSurface mapKind={mapKind} mapPins={mapPins} viewControls={viewControls} />
-      <PassThroughView
-        className="flex-1 justify-end"
-        style={{ paddingHorizontal: horizontalInset }}
-      >
-        {pins.length === 0 ? <MapEmptyView /> : <MapControls viewControls={viewControls} />}
-        {selectedPin && (
-          <PassThroughView className="w-full max-w-[480px] self-end">
-            <SelectedPeakCard
-              pin={selectedPin}
-              isRoundFiltered={mapPins.hasLaterRound && mapPins.period === 'currentRound'}
-              onClose={() => selectPeak(null)}
-            />
+      {isListShown ? (
+        <View className="w-full max-w-content flex-1 self-center" style={{ paddingHorizontal }}>
+          <PinList resetKey={mapPins.list?.id} pins={pins} onPinPress={showPinOnMap} />
+        </View>
+      ) : (
+        <>
+          <MapSurface mapKind={mapKind} mapPins={mapPins} viewControls={viewControls} />
+          <PassThroughView
+            className="w-full max-w-content flex-1 justify-end self-center"
+            style={{ paddingHorizontal }}
+          >
+            {pins.length === 0 ? <MapEmptyView /> : <MapControls viewControls={viewControls} />}
+            {selectedPin && (
+              <SelectedPeakCard
+                pin={selectedPin}
+                isRoundFiltered={mapPins.hasLaterRound && mapPins.period === 'currentRound'}
+                onClose={() => selectPeak(null)}
+              />
+            )}
+            <MapAttribution mapKind={mapKind.kind} />
           </PassThroughView>
-        )}
-        <MapAttribution mapKind={mapKind.kind} />
-      </PassThroughView>
+        </>
+      )}
     </View>
   );
 }

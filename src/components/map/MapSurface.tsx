@@ -62,6 +62,6 @@ export function MapSurface({ mapKind, mapPins, viewControls }: MapSurfaceInputs)
   return mapKind.kind === 'tiles' ? (
     <TimedTileMap {...surfaceProps} onTimeout={mapKind.onTilesFail} />
   ) : (
-    <OutlineMap {...surfaceProps} />
+    <OutlineMap {...surfaceProps} insets={viewControls.currentInsets} />
   );
 }

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { ClimbedMark } from '@/components/shared/ClimbedMark';
@@ -17,6 +17,7 @@ import { openPeak, useOpenLogDay } from '@/hooks/navigation';
 import { useFormatter, useServices } from '@/hooks/runtime';
 import { useFloatingShadow } from '@/theme/colors';
 
+const SHRINK_STYLE = { flexShrink: 1 };
 const ENTERING_ANIMATION = FadeInDown.duration(180);
 
 interface SelectedPeakCardProps {
@@ -49,40 +50,49 @@ export function SelectedPeakCard({
 
   const unclimbedText = isRoundFiltered ? t('map.card.notThisRound') : t('peak.notClimbed');
   return (
-    <Animated.View entering={isReduceMotionEnabled ? undefined : ENTERING_ANIMATION}>
-      <View className="mx-3 mt-3 rounded-card" style={shadow} onAccessibilityEscape={onClose}>
-        <Card contourPatternIndex={0} className="gap-3 p-4 pt-3">
-          <View className="flex-row items-center gap-3">
-            <ClimbedMark state={climbedOn ? 'climbed' : 'unclimbed'} />
-            <View ref={headingRef} accessible role="heading" className="flex-1">
-              <AppText variant="title" numberOfLines={3}>
-                {getName(peak)}
-              </AppText>
-              <View className="flex-row flex-wrap items-baseline gap-x-3">
-                <AppText
-                  variant="small"
-                  color={climbedOn ? 'primary' : 'textMuted'}
-                  className="shrink"
-                >
-                  {climbedOn
-                    ? t('map.card.climbedOn', { date: formatCalendarDate(climbedOn) })
-                    : unclimbedText}
+    <Animated.View
+      style={SHRINK_STYLE}
+      entering={isReduceMotionEnabled ? undefined : ENTERING_ANIMATION}
+    >
+      <View
+        className="mx-4 mt-3 shrink rounded-card"
+        style={shadow}
+        onAccessibilityEscape={onClose}
+      >
+        <Card contourPatternIndex={0} className="shrink">
+          <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-3 p-4 pt-3">
+            <View className="flex-row items-center gap-3">
+              <ClimbedMark state={climbedOn ? 'climbed' : 'unclimbed'} />
+              <View ref={headingRef} accessible role="heading" className="flex-1">
+                <AppText variant="title" numberOfLines={3}>
+                  {getName(peak)}
                 </AppText>
-                <AppText variant="data">{formatHeight(peak.heightM)}</AppText>
+                <View className="flex-row flex-wrap items-baseline gap-x-3">
+                  <AppText
+                    variant="small"
+                    color={climbedOn ? 'primary' : 'textMuted'}
+                    className="shrink"
+                  >
+                    {climbedOn
+                      ? t('map.card.climbedOn', { date: formatCalendarDate(climbedOn) })
+                      : unclimbedText}
+                  </AppText>
+                  <AppText variant="data">{formatHeight(peak.heightM)}</AppText>
+                </View>
+              </View>
+              <View className="-me-2 self-start">
+                <IconButton variant="plain" icon={X} label={t('common.close')} onPress={onClose} />
               </View>
             </View>
-            <View className="-me-2 self-start">
-              <IconButton variant="plain" icon={X} label={t('common.close')} onPress={onClose} />
-            </View>
-          </View>
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              label={t('logDay.title')}
-              onPress={() => openLogDay([peak.id])}
-            />
-            <Button label={t('map.card.viewPeak')} onPress={() => openPeak(peak.id)} />
-          </ButtonRow>
+            <ButtonRow>
+              <Button
+                variant="secondary"
+                label={t('logDay.title')}
+                onPress={() => openLogDay([peak.id])}
+              />
+              <Button label={t('map.card.viewPeak')} onPress={() => openPeak(peak.id)} />
+            </ButtonRow>
+          </ScrollView>
         </Card>
       </View>
     </Animated.View>

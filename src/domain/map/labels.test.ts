@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import type { Viewport } from './camera';
+import { panCamera, type Viewport } from './camera';
 import { placeLabels } from './labels';
 import { layOutMarkers } from './markers';
 import { groupPinsByRegion } from './pinRegions';
@@ -10,14 +10,20 @@ import {
   ALL_LIST_PINS,
   buildPin,
   createRangeArbitrary,
+  createViewport,
   fitViewport,
+  PHONE_INSETS,
   selectBuiltInPins,
   viewportArbitrary,
 } from './testing/mapFixtures';
 
 function labelPins(pins: Pin[], viewport: Viewport = fitViewport(pins), fontScale = 1) {
   const markers = layOutMarkers(groupPinsByRegion(pins), viewport, null);
-  return placeLabels(markers, viewport, (peak) => peak.defaultName, fontScale);
+  return placeLabels(markers, viewport, {
+    getName: (peak) => peak.defaultName,
+    fontScale,
+    insets: PHONE_INSETS,
+  });
 }
 
 describe('placeLabels', () => {
@@ -43,6 +49,12 @@ describe('placeLabels', () => {
   it('turns a name inward at the edge of the screen', () => {
     const pins = [buildPin({ lon: -5 }), buildPin({ lon: -4, heightM: 900 })];
     expect(labelPins(pins).map((label) => label.side)).toEqual(['right', 'left']);
+  });
+
+  it('places no name under the controls', () => {
+    const pin = buildPin();
+    const camera = panCamera({ x: pin.x, y: pin.y, zoom: 10 }, 0, 370);
+    expect(labelPins([pin], createViewport(camera))).toEqual([]);
   });
 
   it('shows no names while all the Munros are on screen', () => {

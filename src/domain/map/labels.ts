@@ -1,5 +1,5 @@
 import type { Peak } from '../catalog/types';
-import type { Viewport } from './camera';
+import type { MapInsets, Viewport } from './camera';
 import { getMarkerDiameter, isOnScreen, type Marker, type PinMarker } from './markers';
 import { doBoundsIntersect, type WorldBounds } from './projection';
 
@@ -14,13 +14,22 @@ export interface PinLabel {
   box: Box;
 }
 
+interface LabelOptions {
+  getName: (peak: Peak) => string;
+  fontScale: number;
+  /** No name is placed under the controls at the top and bottom. */
+  insets: Pick<MapInsets, 'top' | 'bottom'>;
+}
+
 const LABEL_FONT_SIZE = 12;
 const LABEL_LINE_HEIGHT = 17;
 const MAX_LABEL_COUNT = 30;
 /** With more markers than this on screen, names would hide the pattern of the pins. */
-const MAX_LABELLED_MARKER_COUNT = 110;
-const MAX_LABEL_WIDTH = 220;
-const LABEL_GAP = 3;
+const MAX_LABELLED_MARKER_COUNT = 140;
+const MAX_LABEL_WIDTH = 280;
+const LABEL_GAP = 4;
+/** The part of each inset that is only a margin for pins, and that names can use. */
+const CONTROL_MARGIN = 18;
 const NARROW_CHARACTER_EMS = 0.62;
 /** Kana, Han and Hangul, which are a full em wide, start at this code point. */
 const FIRST_WIDE_CODE_POINT = 0x2e80;
@@ -66,14 +75,15 @@ function isCovered({ x, y }: Marker, index: number, markers: readonly Marker[]):
 export function placeLabels(
   markers: readonly Marker[],
   viewport: Viewport,
-  getName: (peak: Peak) => string,
-  fontScale: number,
+  { getName, fontScale, insets }: LabelOptions,
 ): PinLabel[] {
   const screenMarkers = markers.filter((marker) => isOnScreen(marker, viewport));
   if (screenMarkers.length > MAX_LABELLED_MARKER_COUNT) return [];
 
   const occupiedBoxes = screenMarkers.map(getMarkerBox);
   const isUnobstructed = ({ box }: PinLabel) =>
+    box.minY >= insets.top - CONTROL_MARGIN &&
+    box.maxY <= viewport.height - insets.bottom + CONTROL_MARGIN &&
     box.minX >= 0 &&
     box.maxX <= viewport.width &&
     !occupiedBoxes.some((occupiedBox) => doBoundsIntersect(box, occupiedBox));

@@ -43,8 +43,11 @@ const PIN_DIAMETERS: Record<PinSize, { climbed: number; unclimbed: number }> = {
 const COLLAPSED_REGION_SPAN = 56;
 const CLUSTER_CELL_SIZE = 60;
 const MIN_CLUSTER_PIN_COUNT = 3;
-const MEDIUM_PIN_MIN_ZOOM = 6.5;
-const MEDIUM_PIN_MAX_COUNT = 70;
+/** Pins are medium once one of these holds: the closer the zoom, the more pins have room. */
+const MEDIUM_PIN_LIMITS = [
+  { minZoom: 6.5, maxCount: 70 },
+  { minZoom: 8.5, maxCount: 200 },
+];
 const LARGE_PIN_MIN_ZOOM = 10.5;
 
 export function getPinDiameter(size: PinSize, isClimbed: boolean): number {
@@ -58,7 +61,10 @@ export function getMarkerDiameter(marker: Marker): number {
 
 function choosePinSize(zoom: number, pinCount: number): PinSize {
   if (zoom >= LARGE_PIN_MIN_ZOOM) return 'large';
-  return zoom >= MEDIUM_PIN_MIN_ZOOM && pinCount <= MEDIUM_PIN_MAX_COUNT ? 'medium' : 'small';
+  const hasRoom = MEDIUM_PIN_LIMITS.some(
+    ({ minZoom, maxCount }) => zoom >= minZoom && pinCount <= maxCount,
+  );
+  return hasRoom ? 'medium' : 'small';
 }
 
 /** Splits the pins in the drawn area into groups, each to be a badge if it is large enough. */

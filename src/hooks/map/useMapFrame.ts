@@ -6,8 +6,8 @@ import type { MapInsets, Size } from '@/domain/map/camera';
 
 import { useIsLargeText } from '../device';
 
-const FILTER_BAR_CLEARANCE = { regular: 126, large: 170 };
-const PEAK_CARD_CLEARANCE = { regular: 170, large: 260 };
+const FILTER_BAR_CLEARANCE = { regular: 126, large: 200 };
+const PEAK_CARD_CLEARANCE = { regular: 170, large: 340 };
 const CONTROLS_CLEARANCE = 90;
 const EDGE_CLEARANCE = 32;
 

@@ -67,7 +67,7 @@ export function useMapPins() {
     period,
     pins,
     link,
-    isListShown,
+    isListShown: isListShown && pins.length > 0,
     setIsListShown,
     selectedPin: pins.find((pin) => pin.peak.id === selectedPeakId) ?? null,
     selectPeak: setSelectedPeakId,

@@ -24,6 +24,7 @@ export type MapViewControls = ReturnType<typeof useMapViewControls>;
 /** The viewport and every way of moving it other than a gesture. */
 export function useMapViewControls({ pins, link, selectedPin }: MapPins) {
   const { size, insets, cardInsets, onLayout } = useMapFrame();
+  const currentInsets = selectedPin ? cardInsets : insets;
 
   const { x, y, zoom } = useMemo(() => {
     const linkedPin = pins.find((pin) => pin.peak.id === link?.peakId);
@@ -53,13 +54,14 @@ export function useMapViewControls({ pins, link, selectedPin }: MapPins) {
 
   return {
     size,
+    currentInsets,
     viewport,
     cameraMove,
     onLayout,
     onCameraChange,
     revealPin,
     expandCluster,
-    fitPins: () => moveCamera(fitCamera(pins, size, selectedPin ? cardInsets : insets)),
+    fitPins: () => moveCamera(fitCamera(pins, size, currentInsets)),
     focusPin: (pin: Pin) => moveCamera(fitCamera([pin], size, cardInsets), { canAnimate: false }),
     /** Zooms about the selected pin while it is on screen, else about the centre. */
     zoomBy(zoomDelta: number): void {

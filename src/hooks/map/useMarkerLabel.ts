@@ -22,13 +22,22 @@ export function usePinLabel(): (pin: Pin) => string {
   );
 }
 
+/** Formatting hundreds of dates on every redraw would cost more than the layout does. */
+function cacheByPin(getLabel: (pin: Pin) => string): (pin: Pin) => string {
+  const labelsByPin = new WeakMap<Pin, string>();
+  return (pin) => {
+    const label = labelsByPin.get(pin) ?? getLabel(pin);
+    labelsByPin.set(pin, label);
+    return label;
+  };
+}
+
 export function useMarkerLabel(): (marker: Marker) => string {
   const { t } = useTranslation();
   const { getName } = useFormatter();
   const getPinLabel = usePinLabel();
   return useMemo(() => {
-    // Formatting hundreds of dates on every redraw would cost more than the layout does.
-    const labelsByPin = new WeakMap<Pin, string>();
+    const getCachedPinLabel = cacheByPin(getPinLabel);
     return (marker) => {
       if (marker.kind === 'cluster') {
         const { pins } = marker.cluster;
@@ -39,9 +48,7 @@ export function useMarkerLabel(): (marker: Marker) => string {
           name: getName(peak),
         });
       }
-      const label = labelsByPin.get(marker.pin) ?? getPinLabel(marker.pin);
-      labelsByPin.set(marker.pin, label);
-      return label;
+      return getCachedPinLabel(marker.pin);
     };
   }, [t, getName, getPinLabel]);
 }

@@ -12,6 +12,8 @@ const CENTER = CLUSTER_DIAMETER / 2;
 const RING_WIDTH = 3.5;
 const RING_RADIUS = CENTER - RING_WIDTH / 2 - 0.5;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
+// The badge cannot grow with the text size; its label and the list of pins give the count too.
+const COUNT_STYLE = { fontSize: 12, lineHeight: 14 };
 
 /** A count of peaks inside a ring that fills as they are climbed. A finished group has a tick. */
 export function ClusterBadge({ marker, ...viewProps }: ViewProps & { marker: ClusterMarker }) {
@@ -55,7 +57,9 @@ export function ClusterBadge({ marker, ...viewProps }: ViewProps & { marker: Clu
       <AppText
         variant="caption"
         color={isComplete ? 'onPrimary' : 'text'}
-        maxFontSizeMultiplier={1.1}
+        allowFontScaling={false}
+        selectable={false}
+        style={COUNT_STYLE}
       >
         {localizeDigits(pinCount)}
       </AppText>

@@ -2,6 +2,7 @@ import { memo, useMemo } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import type { MapInsets } from '@/domain/map/camera';
 import { isOnScreen, type Marker } from '@/domain/map/markers';
 import type { MapSurfaceProps } from '@/services/map/tileMap';
 import { usePalette } from '@/theme/colors';
@@ -12,15 +13,17 @@ import { ClusterBadge } from './ClusterBadge';
 import { Geography } from './Geography';
 import { PinDisc } from './PinDisc';
 import { PinNames } from './PinNames';
+import { useFocusReturn } from './useFocusReturn';
 import { useOutlineGestures } from './useOutlineGestures';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 /** The map that needs no connection: bundled shapes, with ordinary views as pins. */
-export const OutlineMap = memo(function OutlineMap(props: MapSurfaceProps) {
-  const { size, camera, markers, getMarkerLabel, onMarkerPress } = props;
+export const OutlineMap = memo(function OutlineMap(props: MapSurfaceProps & { insets: MapInsets }) {
+  const { size, insets, camera, markers, getMarkerLabel, onMarkerPress } = props;
   const palette = usePalette();
   const { liveCamera, gesture } = useOutlineGestures(props);
+  const { pinKey, pinRef } = useFocusReturn(markers);
   const viewport = useMemo(() => ({ camera, ...size }), [camera, size]);
 
   // A finger selects the nearest marker through the tap gesture; these serve assistive technology.
@@ -46,13 +49,14 @@ export const OutlineMap = memo(function OutlineMap(props: MapSurfaceProps) {
       >
         <CameraLayer viewport={viewport} liveCamera={liveCamera}>
           <Geography viewport={viewport} />
-          <PinNames markers={markers} viewport={viewport} />
+          <PinNames markers={markers} viewport={viewport} insets={insets} />
           {markers.map((marker) =>
             marker.kind === 'pin' ? (
               <PinDisc
                 key={marker.key}
                 marker={marker}
                 palette={palette}
+                ref={marker.key === pinKey ? pinRef : undefined}
                 {...getAccessibilityProps(marker)}
               />
             ) : (

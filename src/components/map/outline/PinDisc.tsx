@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { getMarkerDiameter, type PinMarker } from '@/domain/map/markers';
@@ -6,6 +7,7 @@ import type { Palette } from '@/theme/colors';
 interface PinDiscProps extends ViewProps {
   marker: PinMarker;
   palette: Palette;
+  ref?: Ref<View>;
 }
 
 const TICK_TRANSFORM = [{ rotate: '-45deg' }];
@@ -28,11 +30,11 @@ export function PinDisc({ marker, palette, ...viewProps }: PinDiscProps) {
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: diameter / 2,
-        borderWidth: isSelected ? 3 : isClimbed ? 1 : tickThickness,
+        borderWidth: isClimbed ? Math.max(1, diameter / 14) : tickThickness,
         borderColor: isClimbed ? palette.surface : palette.outline,
         backgroundColor: isClimbed ? palette.primary : palette.surface,
         boxShadow: isSelected
-          ? `0 0 0 1.5px ${palette.text}, 0 4px 10px ${palette.shadow}`
+          ? `0 0 0 6px ${palette.shadow}, 0 4px 12px ${palette.shadow}`
           : undefined,
       }}
     >

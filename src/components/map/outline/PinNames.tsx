@@ -1,9 +1,10 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import type { Viewport } from '@/domain/map/camera';
+import type { MapInsets, Viewport } from '@/domain/map/camera';
 import { placeLabels } from '@/domain/map/labels';
 import type { Marker } from '@/domain/map/markers';
+import { useFontScale } from '@/hooks/map/useFontScale';
 import { useFormatter } from '@/hooks/runtime';
 import { TYPOGRAPHY } from '@/theme/fonts';
 
@@ -14,26 +15,28 @@ const ALIGNMENT_CLASSES = {
   below: 'items-center',
 };
 
-/** The names beside the pins. Screen readers skip them, because each pin announces its own. */
-export function PinNames({
-  markers,
-  viewport,
-}: {
+interface PinNamesProps {
   markers: readonly Marker[];
   viewport: Viewport;
-}) {
+  insets: MapInsets;
+}
+
+/** The names beside the pins. Screen readers skip them, because each pin announces its own. */
+export function PinNames({ markers, viewport, insets }: PinNamesProps) {
   const { getName } = useFormatter();
-  const fontScale = Math.min(useWindowDimensions().fontScale, TYPOGRAPHY.tab.maxScale);
-  return placeLabels(markers, viewport, getName, fontScale).map(({ key, text, side, box }) => (
-    <View
-      key={key}
-      aria-hidden
-      className={`pointer-events-none absolute ${ALIGNMENT_CLASSES[side]}`}
-      style={{ left: box.minX, top: box.minY, width: box.maxX - box.minX }}
-    >
-      <AppText variant="tab" numberOfLines={1} selectable={false} className="max-w-full">
-        {text}
-      </AppText>
-    </View>
-  ));
+  const fontScale = Math.min(useFontScale(), TYPOGRAPHY.tab.maxScale);
+  return placeLabels(markers, viewport, { getName, fontScale, insets }).map(
+    ({ key, text, side, box }) => (
+      <View
+        key={key}
+        aria-hidden
+        className={`pointer-events-none absolute ${ALIGNMENT_CLASSES[side]}`}
+        style={{ left: box.minX, top: box.minY, width: box.maxX - box.minX }}
+      >
+        <AppText variant="tab" numberOfLines={1} selectable={false} className="max-w-full">
+          {text}
+        </AppText>
+      </View>
+    ),
+  );
 }
