@@ -78,11 +78,18 @@ test('reads the ascent index oldest first', async () => {
   expect(days.map(({ date }) => date)).toEqual(['2019-01-01', '2020-01-01', '2021-01-01']);
 });
 
-test('writes nothing when one record of a commit fails', async () => {
+test('writes nothing when one record of a commit is invalid', async () => {
   const invalidDay = buildDayOut({ peakIds: [BEN_NEVIS_ID, BEN_NEVIS_ID] });
   await expect(
     store.commitLocalChanges([createUpsert('dayOut', day), createUpsert('dayOut', invalidDay)]),
-  ).rejects.toMatchObject({ message: expect.stringContaining('UNIQUE') });
+  ).rejects.toMatchObject({ message: expect.stringContaining('fails its schema') });
+  expect(await readNotes()).toEqual([]);
+});
+
+test('rolls pulled records back when the sync state cannot be stored', async () => {
+  const record = { ...createUpsert('dayOut', day), updatedAt: 1 };
+  const failUpdate = () => Promise.reject(new Error('disk I/O error'));
+  await expect(store.commitPulledRecords([record], failUpdate)).rejects.toThrow('disk I/O error');
   expect(await readNotes()).toEqual([]);
 });
 

@@ -1,5 +1,6 @@
 import type { Clock } from '@/domain/clock';
 import type { LogRecord } from '@/domain/records/logRecord';
+import { parseLogRecord } from '@/domain/records/recordSchemas';
 
 import type { Database, SqlExecutor } from './database';
 import { addToOutbox, type RecordWrite, writeRecords } from './recordWriter';
@@ -29,6 +30,13 @@ export interface LogStore {
   subscribe(listener: CommitListener): () => void;
 }
 
+/** Applies the rules for pulled records, so that nothing is stored here that another device refuses. */
+function assertValidWrite(write: RecordWrite): void {
+  if (parseLogRecord({ updatedAt: 0, ...write }) === null) {
+    throw new TypeError(`record ${write.id} of type ${write.type} fails its schema`);
+  }
+}
+
 export function createLogStore(database: Database, clock: Clock): LogStore {
   const listeners = new Set<CommitListener>();
 
@@ -47,7 +55,10 @@ export function createLogStore(database: Database, clock: Clock): LogStore {
 
   return {
     database,
-    commitLocalChanges: (writes) => commitWrites('local', writes, addToOutbox),
+    async commitLocalChanges(writes) {
+      writes.forEach(assertValidWrite);
+      await commitWrites('local', writes, addToOutbox);
+    },
     commitPulledRecords: (records, updateSyncState) =>
       commitWrites('cloud', records, updateSyncState),
     subscribe(listener) {

@@ -4,7 +4,6 @@ import { listPeakDayOuts } from '@/db/dayOutRepository';
 import { findRecordValue } from '@/db/recordRepository';
 import type { GatedAction } from '@/domain/access';
 import type { DayOut } from '@/domain/days/dayOut';
-import { dayOutDetailsSchema } from '@/domain/days/dayOutSchema';
 import { createTombstone, createUpsert } from '@/domain/records/logRecord';
 
 import { useAssertAccess } from './access';
@@ -37,7 +36,6 @@ export function useSaveDayOut() {
   const assertAccess = useAssertAccess();
   return useMutation({
     mutationFn: async ({ day, gatedAction }: { day: DayOut; gatedAction: GatedAction | null }) => {
-      dayOutDetailsSchema.parse(day);
       if (gatedAction) await assertAccess(gatedAction);
       await logStore.commitLocalChanges([createUpsert('dayOut', day)]);
     },
