@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { ExpoRoot } from 'expo-router';
 import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ComponentProps, useEffect } from 'react';
+import { type ComponentProps, memo, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -16,6 +16,9 @@ import { ThemeScope } from '@/theme/ThemeScope';
 import { LocalizationProvider } from './LocalizationProvider';
 import type { OpenedRuntime } from './openRuntime';
 import { useStartup } from './useStartup';
+
+// ExpoRoot rebuilds its navigator, and so resets every screen, whenever it re-renders.
+const RouterRoot = memo(ExpoRoot);
 
 interface AppRootProps {
   services: Services;
@@ -51,7 +54,7 @@ export function AppRoot({ services, routeContext, initialUrl, onRuntimeOpened }:
                     <RuntimeContext value={startup.runtime}>
                       <QueryClientProvider client={startup.runtime.queryClient}>
                         <RecoveryBoundary>
-                          <ExpoRoot context={routeContext} location={initialUrl} />
+                          <RouterRoot context={routeContext} location={initialUrl} />
                         </RecoveryBoundary>
                       </QueryClientProvider>
                     </RuntimeContext>
