@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { CATALOG_PEAKS } from '@/domain/catalog/catalog';
 import { precomputeSearchKeys } from '@/domain/search/peakSearch';
 
-import { useOnForeground } from './device';
+import { useOnAppState, useOnForeground } from './device';
 import { invalidatePhoto } from './photos';
 import { useRuntime } from './runtime';
 
@@ -29,6 +29,10 @@ export function useSyncSchedule(): void {
     [syncController, queryClient],
   );
   useOnForeground(() => void syncController.requestSync());
+  // Timers stop in the background, so a day saved just before the phone is locked is sent now.
+  useOnAppState('background', () => {
+    if (syncController.getState().pendingChangeCount > 0) void syncController.requestSync();
+  });
 }
 
 /** Prepares peak search in short slices after launch, so that the first search is as fast as the rest. */

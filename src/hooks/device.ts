@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { type CalendarDate, toCalendarDate } from '@/domain/calendarDate';
 import type { AccessibilitySettings } from '@/services/accessibilityMonitor';
@@ -29,15 +29,19 @@ export function useIsOnline(): boolean {
   return useSyncExternalStore(subscribe, isOnline);
 }
 
-/** Calls `listener` each time the app returns to the foreground. */
-export function useOnForeground(listener: () => void): void {
-  const onForeground = useEffectEvent(listener);
+/** Calls `listener` each time the app enters `targetState`. */
+export function useOnAppState(targetState: AppStateStatus, listener: () => void): void {
+  const onEnter = useEffectEvent(listener);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') onForeground();
+      if (state === targetState) onEnter();
     });
     return () => subscription.remove();
-  }, []);
+  }, [targetState]);
+}
+
+export function useOnForeground(listener: () => void): void {
+  useOnAppState('active', listener);
 }
 
 /** The device's local date. It advances at midnight and after a change of time zone. */

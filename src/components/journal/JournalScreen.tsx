@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { LogDayButton } from '@/components/shared/LogDayButton';
 import { TabHeader } from '@/components/shared/TabHeader';
+import { RestoreBanner } from '@/components/sync/RestoreBanner';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { LoadingView } from '@/components/ui/LoadingView';
@@ -57,7 +58,8 @@ function JournalDays() {
   const rows = useMemo(() => createJournalRows(data?.pages ?? []), [data]);
   return (
     <>
-      <View className="px-4 pb-2">
+      <View className="gap-3 px-4 pb-2">
+        <RestoreBanner />
         <SearchField label={t('journal.search')} onChangeQuery={setQuery} />
       </View>
       <ScreenList
@@ -95,6 +97,7 @@ export function JournalScreen() {
         <JournalDays />
       ) : (
         <ScreenScroll>
+          <RestoreBanner />
           <EmptyJournal />
         </ScreenScroll>
       )}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LogDayButton } from '@/components/shared/LogDayButton';
 import { TabHeader } from '@/components/shared/TabHeader';
+import { RestoreBanner } from '@/components/sync/RestoreBanner';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { IconButton } from '@/components/ui/IconButton';
@@ -45,6 +46,7 @@ export function ListsScreen() {
       }
     >
       <ScreenScroll bottomPadding={FLOATING_BUTTON_CLEARANCE}>
+        <RestoreBanner />
         {activeLists.map((list) => (
           <ActiveListCard key={list.id} list={list} />
         ))}
