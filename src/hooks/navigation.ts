@@ -1,7 +1,5 @@
 import { router } from 'expo-router';
 
-import type { GatedAction } from '@/domain/access';
-
 import { useAccess } from './access';
 
 export function openPeak(peakId: string): void {
@@ -16,17 +14,16 @@ export function openDayOut(dayId: string): void {
   router.navigate({ pathname: '/log-day', params: { dayId } });
 }
 
-/** Returns a function that opens the Log day form, through the Paywall when the peaks need it. */
+/** Opens a new Log day form with no access check. */
+export function openLogDay(peakIds: readonly string[]): void {
+  router.navigate({ pathname: '/log-day', params: { peakIds: peakIds.join(',') } });
+}
+
+/** Returns a function that opens a new Log day form, through the Paywall when the peaks need it. */
 export function useOpenLogDay() {
   const { runWithAccess } = useAccess();
-  return (peakIds: readonly string[] = [], sourceListId?: string) => {
-    const action: GatedAction = sourceListId
-      ? { type: 'writeToList', listId: sourceListId }
-      : { type: 'logDay', peakIds };
-    runWithAccess(action, () =>
-      router.navigate({ pathname: '/log-day', params: { peakIds: peakIds.join(',') } }),
-    );
-  };
+  return (peakIds: readonly string[] = []) =>
+    runWithAccess({ type: 'logDay', peakIds }, () => openLogDay(peakIds));
 }
 
 export function openPhoto(photoPath: string): void {

@@ -19,8 +19,9 @@ import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenList';
 import type { PeakList } from '@/domain/lists/peakList';
+import { useAccess } from '@/hooks/access';
 import { useListProgress, useLists } from '@/hooks/lists';
-import { useOpenLogDay } from '@/hooks/navigation';
+import { openLogDay } from '@/hooks/navigation';
 
 import { ListActions, type ListOverlay } from './ListActions';
 import { ListMemberRow } from './ListMemberRow';
@@ -59,7 +60,7 @@ function ListDetail({ list }: { list: PeakList }) {
   const { t } = useTranslation();
   const progress = useListProgress(list);
   const addList = useAddList();
-  const openLogDay = useOpenLogDay();
+  const { runWithAccess } = useAccess();
   const [overlay, setOverlay] = useState<ListOverlay>(null);
   const [selectedPeakIds, setSelectedPeakIds] = useState<readonly string[]>([]);
   // Null follows the current round, also after a round is started or removed.
@@ -77,8 +78,10 @@ function ListDetail({ list }: { list: PeakList }) {
   }, []);
 
   function logSelectedPeaks() {
-    openLogDay(selectedPeakIds, list.id);
-    setSelectedPeakIds([]);
+    runWithAccess({ type: 'writeToList', listId: list.id }, () => {
+      openLogDay(selectedPeakIds);
+      setSelectedPeakIds([]);
+    });
   }
 
   const selectionFooter = selectedPeakIds.length > 0 && (

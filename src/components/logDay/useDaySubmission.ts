@@ -3,9 +3,9 @@ import { useRef, useState } from 'react';
 
 import { useDescribeWriteError } from '@/components/shared/useWriteErrorHandler';
 import { navigateBack } from '@/components/ui/NavigationBar';
-import type { GatedAction } from '@/domain/access';
+import { type GatedAction, ProRequiredError } from '@/domain/access';
 import type { DayOut, DayOutDetails } from '@/domain/days/dayOut';
-import { useAccess } from '@/hooks/access';
+import { openPaywall, useAccess } from '@/hooks/access';
 import { useServices } from '@/hooks/runtime';
 
 import { useDayActions } from './useDayActions';
@@ -42,7 +42,8 @@ export function useDaySubmission({ storedDay, allowLeaving, onAddAnother }: DayS
       await write();
     } catch (error) {
       hasStartedWrite.current = false;
-      setErrorMessage(describeWriteError(error));
+      if (error instanceof ProRequiredError) openPaywall(error.feature, () => void runWrite(write));
+      else setErrorMessage(describeWriteError(error));
     }
   }
 
