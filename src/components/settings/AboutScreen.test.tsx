@@ -16,7 +16,7 @@ test('shows the version of the app', async () => {
 
 test('says that the interface is model-translated', async () => {
   await renderApp({ url: '/settings/about' });
-  expect(screen.getByText(/translated from English by an AI model/)).toBeOnTheScreen();
+  expect(screen.getByText(/made by an AI model/)).toBeOnTheScreen();
 });
 
 test('keeps the required credit lines untranslated', async () => {

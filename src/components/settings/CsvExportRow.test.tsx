@@ -52,7 +52,7 @@ test('exports names in the interface language and heights in metres', async () =
 test('says that an empty log has nothing to export', async () => {
   const { services } = await renderApp({ url: '/settings' });
   await pressControl('Export CSV');
-  expect(screen.getByText('Nothing to export yet. Log a day first.')).toBeOnTheScreen();
+  expect(screen.getByText('Nothing to export yet')).toBeOnTheScreen();
   expect(services.fileSharer.sharedFiles).toEqual([]);
 });
 

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useIsLargeText } from '@/hooks/device';
 
 export interface CountBarProps {
   name: string;
@@ -12,15 +13,16 @@ export interface CountBarProps {
 
 /** A name and its figure above a decorative bar. The enclosing row has the accessible name. */
 export function CountBar({ name, value, detail, fraction }: CountBarProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View className="gap-1.5 px-3.5 py-3">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+      <View
+        className={`justify-between gap-x-3 ${isLargeText ? 'flex-col' : 'flex-row items-end'}`}
+      >
         <AppText variant="control" className="shrink">
           {name}
         </AppText>
-        <AppText variant="data" className="shrink">
-          {value}
-        </AppText>
+        <AppText variant="data">{value}</AppText>
       </View>
       <View className="h-1.5 flex-row overflow-hidden rounded-full bg-surfaceMuted">
         {fraction > 0 && (

@@ -7,19 +7,14 @@ import { useIsLargeText } from '@/hooks/device';
 import { useFormatter } from '@/hooks/runtime';
 import { GUTTER, MAX_CONTENT_WIDTH } from '@/theme/sizes';
 
+import { selectLabelledYears } from './yearAxis';
+
 const CHART_PADDING = 14;
 const MAX_BAR_HEIGHT = 104;
 const MIN_BAR_HEIGHT = 3;
 const YEAR_DIGIT_COUNT = 4;
 /** The width of a caption's digit at the largest font scale of each text size. */
 const DIGIT_WIDTHS = { regular: 9.5, large: 15 };
-
-/** Returns how many digits fit in each of `columnCount` columns. */
-function useColumnDigitCount(columnCount: number): number {
-  const contentWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
-  const columnWidth = (contentWidth - 2 * (GUTTER + CHART_PADDING)) / columnCount;
-  return Math.floor(columnWidth / DIGIT_WIDTHS[useIsLargeText() ? 'large' : 'regular']);
-}
 
 function YearBar({ fraction }: { fraction: number }) {
   if (fraction === 0) return null;
@@ -37,16 +32,26 @@ interface YearChartProps {
   maxAscentCount: number;
 }
 
-/** One bar per year. Where labels do not fit, a scale line and the end years replace them. */
+/** One bar per year. Where the counts do not fit above the bars, a scale line replaces them. */
 export function YearChart({ years, maxAscentCount }: YearChartProps) {
   const { t } = useTranslation();
   const { formatNumber, joinList, localizeDigits } = useFormatter();
-  const columnDigitCount = useColumnDigitCount(years.length);
-  const hasCountLabels = columnDigitCount >= formatNumber(maxAscentCount).length;
-  const hasYearLabels = columnDigitCount >= YEAR_DIGIT_COUNT;
-  const yearLabels = years.map(({ year }) => localizeDigits(year));
-  const axisLabels = hasYearLabels ? yearLabels : [yearLabels.at(0), yearLabels.at(-1)];
-  const period = t('rounds.period', { start: yearLabels.at(0), end: yearLabels.at(-1) });
+  const contentWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const digitWidth = DIGIT_WIDTHS[useIsLargeText() ? 'large' : 'regular'];
+
+  const columnWidth = (contentWidth - 2 * (GUTTER + CHART_PADDING)) / years.length;
+  const labelWidth = YEAR_DIGIT_COUNT * digitWidth;
+  const hasCountLabels = formatNumber(maxAscentCount).length * digitWidth <= columnWidth;
+  const yearNumbers = years.map(({ year }) => year);
+  const labelledYears = selectLabelledYears(yearNumbers, {
+    columnWidth,
+    labelWidth,
+    maxOverflow: CHART_PADDING,
+  });
+  const period = t('rounds.period', {
+    start: localizeDigits(Math.min(...yearNumbers)),
+    end: localizeDigits(Math.max(...yearNumbers)),
+  });
 
   return (
     <View
@@ -70,11 +75,18 @@ export function YearChart({ years, maxAscentCount }: YearChartProps) {
           </View>
         ))}
       </View>
-      <View className={`flex-row pt-1.5 ${hasYearLabels ? 'justify-around' : 'justify-between'}`}>
-        {axisLabels.map((label) => (
-          <AppText key={label} variant="caption" color="textMuted">
-            {label}
-          </AppText>
+      <View className="flex-row">
+        {yearNumbers.map((year) => (
+          <View key={year} className="flex-1 items-center">
+            {labelledYears.includes(year) && (
+              <View className="items-center gap-0.5" style={{ width: labelWidth }}>
+                <View className="h-1 w-px bg-contour" />
+                <AppText variant="caption" color="textMuted" align="center">
+                  {localizeDigits(year)}
+                </AppText>
+              </View>
+            )}
+          </View>
         ))}
       </View>
     </View>
