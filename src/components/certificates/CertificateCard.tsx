@@ -19,19 +19,19 @@ import { CertificateThumbnail } from './CertificateThumbnail';
 import { createCertificateHref } from './roundRoute';
 import { useCompletionDetails } from './useCompletionDetails';
 
-const THUMBNAIL_WIDTH = 76;
+const THUMBNAIL_WIDTH = 80;
 
 export function CertificateCard({ completedRound }: { completedRound: CompletedRound }) {
   const { t } = useTranslation();
-  const { formatCalendarDate, joinDetails, joinList } = useFormatter();
+  const { formatCalendarDate, joinList } = useFormatter();
   const isLargeText = useIsLargeText();
   const { isLocked, holderName, runUnlocked } = useCertificate(completedRound);
   const { mountains, listTitle, roundName } = useCompletionDetails(completedRound);
-  const completion = joinDetails([roundName, formatCalendarDate(completedRound.completedOn)]);
+  const date = formatCalendarDate(completedRound.completedOn);
 
   return (
     <SpringTouchable
-      label={joinList([listTitle, completion, isLocked ? t('common.pro') : holderName])}
+      label={joinList([roundName, listTitle, date, isLocked ? t('common.pro') : holderName])}
       onPress={() => runUnlocked(() => router.navigate(createCertificateHref(completedRound)))}
     >
       <Card className="flex-row items-center gap-3.5 p-3">
@@ -42,10 +42,13 @@ export function CertificateCard({ completedRound }: { completedRound: CompletedR
             width={THUMBNAIL_WIDTH}
           />
         )}
-        <View className="flex-1 items-start gap-1">
+        <View className="flex-1 items-start gap-0.5">
+          <AppText variant="label" color="accent">
+            {roundName}
+          </AppText>
           <AppText variant="title">{listTitle}</AppText>
           <AppText variant="caption" color="textMuted">
-            {completion}
+            {date}
           </AppText>
           {isLocked ? <ProBadge /> : holderName !== '' && <AppText>{holderName}</AppText>}
         </View>

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HolderNameDialog } from '@/components/settings/HolderNameDialog';
@@ -10,7 +10,7 @@ import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { NavigationBar } from '@/components/ui/NavigationBar';
-import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import type { CompletedRound } from '@/domain/certificates/completedRounds';
 import { useCertificate, useRenameCertificate } from '@/hooks/certificates';
 import { useFloatingShadow } from '@/theme/colors';
@@ -22,6 +22,13 @@ import { IncompleteRoundScreen } from './IncompleteRoundScreen';
 import { LockedCertificateScreen } from './LockedCertificateScreen';
 import { useRouteRound } from './roundRoute';
 import { useCertificatePage } from './useCertificatePage';
+
+const CENTERED_CONTENT_STYLE = {
+  flexGrow: 1,
+  alignItems: 'center',
+  justifyContent: 'center',
+  paddingBottom: GUTTER,
+} as const;
 
 function useCertificateWidth(): number {
   const insets = useSafeAreaInsets();
@@ -75,11 +82,11 @@ function CompletedRoundCertificate({ completedRound }: { completedRound: Complet
         )
       }
     >
-      <ScreenScroll>
-        <View className="my-3 self-center" style={shadow}>
+      <ScrollView contentContainerStyle={CENTERED_CONTENT_STYLE}>
+        <View style={shadow}>
           <CertificateView ref={viewRef} page={page} width={width} />
         </View>
-      </ScreenScroll>
+      </ScrollView>
       {isNameDialogOpen && isFocused && (
         <HolderNameDialog initialName={holderName} onSave={saveName} onClose={closeNameDialog} />
       )}

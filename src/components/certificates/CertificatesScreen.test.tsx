@@ -13,8 +13,8 @@ import {
 
 import { queryCertificate, renderCertificateApp } from './testing/certificateApp';
 
-const CARD_LABEL = 'Adirondack 46, Round 1 · 15 Jun 2024, Morag Sinclair';
-const LOCKED_CARD_LABEL = 'Adirondack 46, Round 1 · 15 Jun 2024, Pro';
+const CARD_LABEL = 'Round 1, Adirondack 46, 15 Jun 2024, Morag Sinclair';
+const LOCKED_CARD_LABEL = 'Round 1, Adirondack 46, 15 Jun 2024, Pro';
 const url = '/certificates';
 
 const queryCard = (name = CARD_LABEL) => screen.queryByRole('button', { name });

@@ -34,7 +34,7 @@ test('returns from the certificate to the screen on which the day was started', 
 
 test('leads a free user through the Paywall to the certificate', async () => {
   await logFinalPeak({ isPro: false });
-  await pressControl('Get your certificate with Pro');
+  await pressControl('Unlock certificate');
   await pressControl(/^Subscribe/);
   await advanceTime();
   expect(queryCertificate(/Morag Sinclair/)).toBeOnTheScreen();
@@ -46,21 +46,29 @@ test('lets a free user leave without a purchase', async () => {
   expect(screen.getByRole('button', { name: 'Log a day here' })).toBeOnTheScreen();
 });
 
-test.each([
-  [false, 1],
-  [true, 0],
-])('with reduced motion %s, starts %i animations', async (isReduceMotionEnabled, expectedCount) => {
-  const withTiming = jest.spyOn(
-    jest.requireMock<typeof import('react-native-reanimated')>('react-native-reanimated'),
-    'withTiming',
-  );
-  await renderCertificateApp({
-    url: '/round-complete?listId=adirondack-46&roundNumber=1',
-    prepareServices: ({ accessibilityMonitor }) =>
-      accessibilityMonitor.setSettings({ isReduceMotionEnabled }),
+describe('motion', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  async function listAnimations(isReduceMotionEnabled: boolean) {
+    const withTiming = jest.spyOn(
+      jest.requireMock<typeof import('react-native-reanimated')>('react-native-reanimated'),
+      'withTiming',
+    );
+    await renderCertificateApp({
+      url: '/round-complete?listId=adirondack-46&roundNumber=1',
+      prepareServices: ({ accessibilityMonitor }) =>
+        accessibilityMonitor.setSettings({ isReduceMotionEnabled }),
+    });
+    return withTiming.mock.calls;
+  }
+
+  test('animates by default', async () => {
+    expect(await listAnimations(false)).not.toEqual([]);
   });
-  expect(withTiming).toHaveBeenCalledTimes(expectedCount);
-  withTiming.mockRestore();
+
+  test('is still under reduced motion', async () => {
+    expect(await listAnimations(true)).toEqual([]);
+  });
 });
 
 test('does not celebrate an unfinished round that a link names', async () => {

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Flag from 'lucide-react-native/icons/flag';
+import Lock from 'lucide-react-native/icons/lock';
 import Mountain from 'lucide-react-native/icons/mountain';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -25,7 +26,7 @@ import { createCertificateHref, useRouteRound } from './roundRoute';
 import { Sunrise } from './Sunrise';
 import { useCompletionDetails } from './useCompletionDetails';
 
-const SUNRISE_WINDOW_FRACTION = 0.33;
+const SUNRISE_WINDOW_FRACTION = 0.35;
 const TOP_PADDING = 32;
 
 function Celebration({ completedRound }: { completedRound: CompletedRound }) {
@@ -53,7 +54,7 @@ function Celebration({ completedRound }: { completedRound: CompletedRound }) {
         <>
           <Button
             label={isLocked ? t('completion.unlockCertificate') : t('completion.viewCertificate')}
-            icon={Award}
+            icon={isLocked ? Lock : Award}
             onPress={() => runUnlocked(() => router.replace(createCertificateHref(completedRound)))}
           />
           <Button label={t('common.done')} variant="plain" onPress={navigateBack} />

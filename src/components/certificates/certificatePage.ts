@@ -66,7 +66,7 @@ const LINE_STYLES: readonly LineStyle[] = [
     color: 'text',
     fontSize: 52,
     maxHeight: 72,
-    marginTop: 0,
+    marginTop: 4,
   },
   {
     key: 'achievement',
@@ -74,7 +74,7 @@ const LINE_STYLES: readonly LineStyle[] = [
     color: 'textMuted',
     fontSize: 21,
     maxHeight: 34,
-    marginTop: 2,
+    marginTop: 6,
   },
   { key: 'period', variant: 'data', color: 'text', fontSize: 18, maxHeight: 24, marginTop: 28 },
   {

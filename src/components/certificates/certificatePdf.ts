@@ -22,7 +22,14 @@ function toCssLength(points: number): string {
   return `${((points * 100) / PAGE_SIZE.width).toFixed(3)}cqw`;
 }
 
-function createLineHtml({ text, variant, color, fontSize, marginTop }: CertificateLine): string {
+function createLineHtml({
+  key,
+  text,
+  variant,
+  color,
+  fontSize,
+  marginTop,
+}: CertificateLine): string {
   const font = getFontStyle(variant, text);
   const declarations = [
     font.fontFamily ? `font-family:${font.fontFamily},serif` : `font-weight:${font.fontWeight}`,
@@ -32,7 +39,9 @@ function createLineHtml({ text, variant, color, fontSize, marginTop }: Certifica
     `margin:${toCssLength(marginTop)} 0 0`,
     `color:${PAGE_PALETTE[color]}`,
   ];
-  return `<p dir="auto" style="${declarations.join(';')}">${escapeHtml(text)}</p>`;
+  // The user's own words can run against the direction of the interface language.
+  const directionAttribute = key === 'holderName' || key === 'listTitle' ? ' dir="auto"' : '';
+  return `<p${directionAttribute} style="${declarations.join(';')}">${escapeHtml(text)}</p>`;
 }
 
 async function createFontFaces(lines: readonly CertificateLine[], exporter: CertificateExporter) {
