@@ -33,7 +33,7 @@ const ANDROID_WIDGET_OPTIONS: WithAndroidWidgetsParams = {
     'fraunces/600SemiBold/Fraunces_600SemiBold',
     'ibm-plex-mono/500Medium/IBMPlexMono_500Medium',
     'ibm-plex-mono/600SemiBold/IBMPlexMono_600SemiBold',
-  ].map((fontPath) => require.resolve(`@expo-google-fonts/${fontPath}.ttf`)),
+  ].map((fontPath) => `./node_modules/@expo-google-fonts/${fontPath}.ttf` as const),
   widgets: [
     {
       ...ANDROID_WIDGET_DEFAULTS,
