@@ -9,7 +9,7 @@ import {
 } from '@/testing/renderApp';
 
 import { screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { findRecordValue } from '@/db/recordRepository';
 import { createUpsert, PROFILE_ID } from '@/domain/records/logRecord';
@@ -34,6 +34,7 @@ let storage: FakeCloudStorage;
 let otherPhone: TestDevice;
 
 beforeEach(async () => {
+  jest.mocked(AppState.addEventListener).mockClear();
   storage = new Map();
   otherPhone = await openTestDevice(storage);
 });
@@ -50,12 +51,12 @@ async function saveOnOtherPhone(savedDay = day): Promise<void> {
   await otherPhone.runSync();
 }
 
-async function enterForeground(): Promise<void> {
+async function changeAppState(state: AppStateStatus): Promise<void> {
   const { mock } = jest.mocked(AppState.addEventListener);
   const listeners = mock.calls
     .filter(([type]) => type === 'change')
     .map(([, listener]) => listener);
-  await applyChange(() => listeners.forEach((listener) => listener('active')));
+  await applyChange(() => listeners.forEach((listener) => listener(state)));
 }
 
 const queryJournalEntry = () => screen.queryByRole('button', { name: /Ben Nevis/ });
@@ -68,10 +69,9 @@ describe('triggers', () => {
   });
 
   test('pulls on foreground', async () => {
-    jest.mocked(AppState.addEventListener).mockClear();
     await launchPhone({ url: '/journal' });
     await saveOnOtherPhone();
-    await enterForeground();
+    await changeAppState('active');
     expect(queryJournalEntry()).toBeOnTheScreen();
   });
 
@@ -81,6 +81,14 @@ describe('triggers', () => {
     await saveOnOtherPhone();
     await applyChange(() => services.networkMonitor.setOnline(true));
     expect(queryJournalEntry()).toBeOnTheScreen();
+  });
+
+  test('pushes a waiting change at once when the app enters the background', async () => {
+    await launchPhone({ url: `/log-day?peakIds=${BEN_NEVIS_ID}` });
+    await pressControl('Save day');
+    await changeAppState('background');
+    await otherPhone.runSync();
+    expect(await otherPhone.listDays()).toHaveLength(1);
   });
 
   test('pushes shortly after a day is saved', async () => {
