@@ -29,6 +29,13 @@ async function addBoxHill(heightLabel = 'Height in metres', heightText = '224') 
   await pressControl('Add to list');
 }
 
+async function renameCustomPeak() {
+  await pressControl(/^Grandad’s Knoll/);
+  await pressControl('Edit peak');
+  await enterText('Peak name', 'Grandma’s Knoll');
+  await pressControl('Done');
+}
+
 async function searchPeaks(query: string) {
   await navigateTo('/search');
   await enterText('Peak name', query);
@@ -81,12 +88,24 @@ describe('the form', () => {
     expect(screen.getByDisplayValue('Box Hill')).toBeOnTheScreen();
   });
 
+  test('clears the error of an empty list', async () => {
+    await openNewList();
+    await pressControl('Save list');
+    await pressControl('Your own peak');
+    await addBoxHill();
+    expect(screen.queryByText('Add at least one peak')).toBeNull();
+  });
+
+  test('makes the list editor ask before a correction is discarded', async () => {
+    await openStoredList();
+    await renameCustomPeak();
+    await pressControl('Close');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   test('corrects a name without changing the stored numbers', async () => {
     const { readPeaks } = await openStoredList({ settings: { units: 'ft' } });
-    await pressControl(/^Grandad’s Knoll/);
-    await pressControl('Edit peak');
-    await enterText('Peak name', 'Grandma’s Knoll');
-    await pressControl('Done');
+    await renameCustomPeak();
     await pressControl('Save list');
     expect(await readPeaks()).toEqual([{ ...CUSTOM_PEAK, name: 'Grandma’s Knoll' }]);
   });

@@ -56,7 +56,7 @@ export function MemberMenu({ peakId, members, actions, onEditPeak, onClose }: Me
       </AppText>
       <View className={isLargeText ? 'gap-2' : 'flex-row flex-wrap gap-2'}>
         {moves.map(({ label, icon, targetIndex }) => (
-          <View key={label} className={isLargeText ? '' : 'grow basis-2/5'}>
+          <View key={label} className={isLargeText ? '' : 'min-w-[160px] grow basis-2/5'}>
             <Button
               label={label}
               icon={icon}
