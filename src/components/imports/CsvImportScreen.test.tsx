@@ -17,6 +17,7 @@ async function importPastColumns(lines: string[], options?: RenderAppOptions) {
   return app;
 }
 
+const MULL_BEN_MORE_ID = 'dobih-1301';
 const BEN_MORE_LINES = ['Date,Peak', '2001-05-12,Ben More', '2003-06-11,Ben More'];
 
 test('the empty Journal offers both imports, with GPX marked as Pro', async () => {
@@ -106,15 +107,20 @@ test('reads the file again in the encoding that the user chooses', async () => {
 });
 
 test("a chosen peak applies to the name's other rows", async () => {
-  await importPastColumns(BEN_MORE_LINES);
+  const { readDays } = await importPastColumns(BEN_MORE_LINES);
   await pressControl('Find a peak, Row 2');
   await pressControl(/^Ben More, .*966 m/);
-  expect(screen.getByText('All rows checked')).toBeOnTheScreen();
+  await pressControl('Continue');
+  await pressControl('Add 2 days');
+  expect((await readDays()).flatMap((day) => day.peakIds)).toEqual([
+    MULL_BEN_MORE_ID,
+    MULL_BEN_MORE_ID,
+  ]);
 });
 
 test('a choice applies to one row once the shared choice is unticked', async () => {
   await importPastColumns(BEN_MORE_LINES);
-  await pressControl(/^Same choice for all 2 rows.*Row 2/);
+  await pressControl(/^Same choice for the 2 rows.*Row 2/);
   await pressControl('Skip, Row 2');
   expect(screen.getByText('1 row to check')).toBeOnTheScreen();
 });
@@ -150,7 +156,7 @@ test('the review discloses skipped rows, ignored rows and unread columns', async
     '2024-06-15,Ben Nevis,Leather',
     '2024-06-16,Unlisted Hill,',
   ]);
-  await pressControl('Skip all and continue');
+  await pressControl('Skip all');
   expect(screen.getByText('Boots')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Titles and totals.*1 row/ })).toBeOnTheScreen();
 

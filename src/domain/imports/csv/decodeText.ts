@@ -16,6 +16,8 @@ const SAMPLE_REPEAT_COUNT = 4;
 const BASELINE_CONFIDENCE = 10;
 const EXCERPT_LEADING_BYTE_COUNT = 16;
 const EXCERPT_TRAILING_BYTE_COUNT = 32;
+const CELL_BOUNDARY_PATTERN = /[\r\n\t,;|"]/;
+const NON_ASCII_PATTERN = /[^ -~]/;
 
 /** Returns `bytes.length` when every byte is ASCII. */
 function findNonAsciiIndex(bytes: Uint8Array): number {
@@ -66,16 +68,16 @@ export function decodeText(
   const text = legacyHookDecode(bytes, name);
   if (index === bytes.length || name.startsWith('utf-')) return { text, legacyEncoding: null };
 
-  const lineStartIndex = bytes.lastIndexOf(LINE_FEED_BYTE, index) + 1;
   const excerptBytes = bytes.slice(
-    Math.max(lineStartIndex, index - EXCERPT_LEADING_BYTE_COUNT),
+    Math.max(0, index - EXCERPT_LEADING_BYTE_COUNT),
     index + EXCERPT_TRAILING_BYTE_COUNT,
   );
   return { text, legacyEncoding: { name, excerptBytes } };
 }
 
-/** Returns the first line of `excerptBytes` in `encoding`, without a truncated last character. */
+/** Returns the first non-ASCII cell of `excerptBytes`, without a truncated last character. */
 export function decodeExcerpt(excerptBytes: Uint8Array, encoding: string): string {
-  const [line = ''] = legacyHookDecode(excerptBytes, encoding).split(/[\r\n]/);
-  return line.replace(/\uFFFD$/, '');
+  const text = legacyHookDecode(excerptBytes, encoding).replace(/\uFFFD$/, '');
+  const cell = text.split(CELL_BOUNDARY_PATTERN).find((part) => NON_ASCII_PATTERN.test(part));
+  return (cell ?? text).trim();
 }
