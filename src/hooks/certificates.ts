@@ -26,16 +26,18 @@ export function useCertificateIssuing(): void {
   const { logStore } = useRuntime();
   const { clock } = useServices();
   const canIssue = useAccess().isAllowed(ISSUE_CERTIFICATE);
-  const completedRounds = useCompletedRounds();
+  const lists = useLists();
+  const ascents = useAscentIndex();
   const certificates = useCertificateRecords();
   const holderName = useHolderName();
 
   useEffect(() => {
     if (!canIssue) return;
+    const completedRounds = listCompletedRounds(lists, ascents);
     const today = toCalendarDate(clock.getNow());
     const records = createMissingCertificates(completedRounds, { certificates, holderName, today });
     if (records.length > 0) logStore.commitLocalChanges(records).catch(() => undefined);
-  }, [canIssue, certificates, clock, completedRounds, holderName, logStore]);
+  }, [ascents, canIssue, certificates, clock, holderName, lists, logStore]);
 }
 
 /** The certificate of a complete round. On Pro it is available even before its record is stored. */
