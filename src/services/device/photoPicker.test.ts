@@ -32,6 +32,12 @@ test.each([
   },
 );
 
+test('does not list the camera as denied while the system can ask again', async () => {
+  imagePicker.getCameraPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+  imagePicker.getMediaLibraryPermissionsAsync.mockResolvedValue({ status: 'granted' });
+  expect(await photoPicker.listDeniedSources()).toEqual([]);
+});
+
 test('returns the photo from the camera', async () => {
   imagePicker.launchCameraAsync.mockResolvedValue(PICKED_RESULT);
   expect(await photoPicker.pickPhoto('camera')).toEqual({ outcome: 'picked', uri: PHOTO_URI });

@@ -45,7 +45,8 @@ export function createPhotoPicker(): PhotoPicker {
         getMediaLibraryPermissionsAsync(),
       ]);
       const deniedSources: PhotoSource[] = [];
-      if (camera.status === 'denied') deniedSources.push('camera');
+      // After one refusal, Android asks again, so the camera stays on offer.
+      if (camera.status === 'denied' && !camera.canAskAgain) deniedSources.push('camera');
       if (library.status === 'denied') deniedSources.push('library');
       return deniedSources;
     },
