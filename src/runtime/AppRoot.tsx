@@ -1,6 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { ExpoRoot } from 'expo-router';
-import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ComponentProps, memo, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -33,9 +32,7 @@ export function AppRoot({ services, routeContext, initialUrl, onRuntimeOpened }:
   const { startup, retryStartup } = useStartup(services);
 
   useEffect(() => {
-    if (!startup) return;
-    void hideAsync();
-    if ('runtime' in startup) onRuntimeOpened?.(startup.runtime);
+    if (startup && 'runtime' in startup) onRuntimeOpened?.(startup.runtime);
   }, [startup, onRuntimeOpened]);
 
   if (!startup) return null;

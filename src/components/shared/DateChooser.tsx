@@ -26,7 +26,7 @@ export function DateChooser(
   );
   if (presentation === 'dialog') return picker;
   return (
-    <Sheet title={props.label} onClose={props.onClose}>
+    <Sheet title={props.label} hasDraggableContent onClose={props.onClose}>
       {picker}
       <Button label={t('common.done')} onPress={props.onClose} />
     </Sheet>

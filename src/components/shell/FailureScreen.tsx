@@ -7,6 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 
+import { useHideSplashScreen } from './useHideSplashScreen';
+
 interface FailureScreenProps {
   reason: 'newerDatabase' | 'openFailed' | 'renderError';
   onRetry(): void;
@@ -14,6 +16,7 @@ interface FailureScreenProps {
 
 export function FailureScreen({ reason, onRetry }: FailureScreenProps) {
   const { t } = useTranslation();
+  useHideSplashScreen();
   const needsUpdate = reason === 'newerDatabase';
   return (
     <Screen>

@@ -7,6 +7,7 @@ import { useFormatter } from '@/hooks/runtime';
 import { useActiveScheme, usePalette } from '@/theme/colors';
 
 import { BackgroundTasks } from './BackgroundTasks';
+import { useHideSplashScreen } from './useHideSplashScreen';
 
 /**
  * These slide up like modals but stay cards in the one stack, because a native iOS modal would
@@ -19,6 +20,7 @@ export function RootNavigator() {
   const baseTheme = useActiveScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const isReduceMotionEnabled = useIsReduceMotionEnabled();
   const { direction } = useFormatter();
+  useHideSplashScreen();
 
   function selectAnimation(routeName: string) {
     if (isReduceMotionEnabled) return 'none';
@@ -36,6 +38,8 @@ export function RootNavigator() {
             screenOptions={({ route }) => ({
               headerShown: false,
               animation: selectAnimation(route.name),
+              // iOS 26 swipes back from anywhere by default, which competes with panning a photo.
+              fullScreenGestureEnabled: MODAL_ROUTE_NAMES.includes(route.name) ? false : undefined,
             })}
           />
           <Snackbar />

@@ -5,7 +5,7 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -22,6 +22,10 @@ const TABS = [
 // A frozen tab does not re-render while it is hidden.
 const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
 
+// VoiceOver knows no `tab` or `tablist` role, and Android rejects `tabbar`.
+const TAB_BAR_ROLE: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
 
@@ -33,7 +37,11 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View className="border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
-      <View role="tablist" className="w-full max-w-content flex-row self-center">
+      <View
+        {...TAB_BAR_ROLE}
+        collapsable={false}
+        className="w-full max-w-content flex-row self-center"
+      >
         {TABS.map(({ routeName, labelKey, icon }) => {
           const isSelected = state.routes[state.index]?.name === routeName;
           const color = isSelected ? 'primary' : 'textMuted';

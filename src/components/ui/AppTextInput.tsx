@@ -9,6 +9,9 @@ import { getFontStyle, TYPOGRAPHY } from '@/theme/fonts';
 export const SIGNED_DECIMAL_KEYBOARD =
   Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
+/** 30% in hexadecimal. iOS fades the selection's highlight itself, and Android draws it as given. */
+const HIGHLIGHT_ALPHA = Platform.OS === 'android' ? '4D' : '';
+
 export interface AppTextInputProps extends Omit<TextInputProps, 'style' | 'value'> {
   /** The accessible name. */
   label: string;
@@ -31,7 +34,9 @@ export function AppTextInput({ label, className = '', ...inputProps }: AppTextIn
         ...getFontStyle('input', inputProps.value || (inputProps.placeholder ?? '')),
       }}
       placeholderTextColor={palette.textMuted}
-      selectionColor={palette.primary}
+      selectionColor={palette.primary + HIGHLIGHT_ALPHA}
+      selectionHandleColor={palette.primary}
+      cursorColor={palette.primary}
       maxFontSizeMultiplier={TYPOGRAPHY.input.maxScale}
       {...inputProps}
     />

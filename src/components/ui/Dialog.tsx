@@ -13,7 +13,12 @@ import { Overlay } from './Overlay';
 import { OverlayTitle } from './OverlayTitle';
 import { Scrim } from './Scrim';
 
-const AVOIDING_VIEW_STYLE = { flex: 1 };
+const AVOIDING_VIEW_STYLE = {
+  flex: 1,
+  alignItems: 'center',
+  justifyContent: 'center',
+  paddingHorizontal: GUTTER,
+} as const;
 const CONTENT_STYLE = { padding: 20, gap: GAP };
 
 interface DialogProps {
@@ -28,18 +33,16 @@ export function Dialog({ title, message, onClose, children }: PropsWithChildren<
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={AVOIDING_VIEW_STYLE}>
+        <Scrim onPress={onClose} />
         <View
-          className="flex-1 items-center justify-center px-4"
-          style={{ paddingTop: insets.top + GUTTER, paddingBottom: insets.bottom + GUTTER }}
+          className="w-full max-w-md shrink overflow-hidden rounded-3xl border border-border bg-background"
+          style={{ marginTop: insets.top + GUTTER, marginBottom: insets.bottom + GUTTER }}
         >
-          <Scrim onPress={onClose} />
-          <View className="w-full max-w-md shrink overflow-hidden rounded-3xl border border-border bg-background">
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={CONTENT_STYLE}>
-              <OverlayTitle title={title} />
-              {message !== undefined && <AppText color="textMuted">{message}</AppText>}
-              {children}
-            </ScrollView>
-          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={CONTENT_STYLE}>
+            <OverlayTitle title={title} />
+            {message !== undefined && <AppText color="textMuted">{message}</AppText>}
+            {children}
+          </ScrollView>
         </View>
       </KeyboardAvoidingView>
     </Overlay>

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { NavigationBar } from './NavigationBar';
 import { Overlay } from './Overlay';
 import { Screen } from './Screen';
+import { useInitialFocus } from './useInitialFocus';
 
 interface FullScreenOverlayProps {
   title: string;
@@ -17,9 +18,13 @@ export function FullScreenOverlay({
   footer,
   children,
 }: PropsWithChildren<FullScreenOverlayProps>) {
+  const titleRef = useInitialFocus();
   return (
     <Overlay label={title} onClose={onClose}>
-      <Screen header={<NavigationBar title={title} isModal onDismiss={onClose} />} footer={footer}>
+      <Screen
+        header={<NavigationBar title={title} titleRef={titleRef} isModal onDismiss={onClose} />}
+        footer={footer}
+      >
         {children}
       </Screen>
     </Overlay>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,6 +16,7 @@ export function navigateBack(): void {
 
 interface NavigationBarProps {
   title?: string;
+  titleRef?: Ref<View>;
   /** A modal screen shows a cross instead of a back arrow. */
   isModal?: boolean;
   onDismiss?(): void;
@@ -25,6 +26,7 @@ interface NavigationBarProps {
 
 export function NavigationBar({
   title,
+  titleRef,
   isModal = false,
   onDismiss = navigateBack,
   actions,
@@ -40,9 +42,11 @@ export function NavigationBar({
       />
       <View className="flex-1">
         {title !== undefined && (
-          <AppText role="heading" variant="heading" align="center" numberOfLines={2}>
-            {title}
-          </AppText>
+          <View ref={titleRef} accessible role="heading">
+            <AppText variant="heading" align="center" numberOfLines={2}>
+              {title}
+            </AppText>
+          </View>
         )}
       </View>
       <View className="min-w-target flex-row justify-end gap-2">{actions}</View>

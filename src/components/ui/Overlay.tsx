@@ -1,5 +1,13 @@
 import { Portal } from '@gorhom/portal';
-import { type PropsWithChildren, useEffect, useEffectEvent, useId } from 'react';
+import { useIsFocused } from 'expo-router';
+import {
+  createContext,
+  type PropsWithChildren,
+  use,
+  useEffect,
+  useEffectEvent,
+  useId,
+} from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 
 import { useServices } from '@/hooks/runtime';
@@ -7,6 +15,9 @@ import { registerOverlay, useOverlayStore } from '@/store/overlayStore';
 
 /** The time that the platform needs to rebuild its accessibility tree before focus can move. */
 export const FOCUS_DELAY_MS = 300;
+
+/** An overlay opened from inside another cannot see the screen that both belong to. */
+const IsParentShownContext = createContext(true);
 
 interface OverlayProps {
   label: string;
@@ -16,7 +27,8 @@ interface OverlayProps {
 /**
  * Draws `children` above the navigator while mounted, closes on Android's back button and returns
  * screen reader focus afterwards. A native Modal is avoided because iOS drops a picker, a share
- * sheet or a second modal that opens while one is closing.
+ * sheet or a second modal that opens while one is closing. While a link, a widget or the Paywall
+ * puts another screen in front of its own, it is hidden and keeps its state.
  *
  * `children` render in a portal: they see the app's providers but not the screen's, and an input
  * must keep its text in a component inside the overlay.
@@ -24,12 +36,16 @@ interface OverlayProps {
 export function Overlay({ label, onClose, children }: PropsWithChildren<OverlayProps>) {
   const { accessibilityMonitor } = useServices();
   const overlayId = useId();
+  const isScreenFocused = useIsFocused();
+  const isShown = use(IsParentShownContext) && isScreenFocused;
   const isCovered = useOverlayStore(({ overlayIds }) =>
     overlayIds.slice(0, -1).includes(overlayId),
   );
+  const isTopmost = isShown && !isCovered;
   const closeOverlay = useEffectEvent(onClose);
 
   useEffect(() => {
+    if (!isShown) return;
     const openerRef = useOverlayStore.getState().lastPressedRef;
     const unregisterOverlay = registerOverlay(overlayId);
     Keyboard.dismiss();
@@ -40,16 +56,16 @@ export function Overlay({ label, onClose, children }: PropsWithChildren<OverlayP
         if (openerRef?.current) accessibilityMonitor.focusView(openerRef.current);
       }, FOCUS_DELAY_MS);
     };
-  }, [accessibilityMonitor, overlayId]);
+  }, [accessibilityMonitor, overlayId, isShown]);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') return;
+    if (Platform.OS !== 'android' || !isShown) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       closeOverlay();
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isShown]);
 
   return (
     <Portal name={overlayId}>
@@ -57,12 +73,14 @@ export function Overlay({ label, onClose, children }: PropsWithChildren<OverlayP
         key={overlayId}
         role="dialog"
         aria-label={label}
-        aria-modal={!isCovered}
-        aria-hidden={isCovered}
+        aria-modal={isTopmost}
+        aria-hidden={!isTopmost}
+        // Without this, React Native creates no native view, and VoiceOver's escape has no target.
+        collapsable={false}
         onAccessibilityEscape={onClose}
-        className="absolute inset-0"
+        className={`absolute inset-0 ${isShown ? '' : 'hidden'}`}
       >
-        {children}
+        <IsParentShownContext value={isShown}>{children}</IsParentShownContext>
       </View>
     </Portal>
   );

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '@/theme/sizes';
@@ -13,13 +14,14 @@ interface ScreenListProps<Item> extends FlashListProps<Item> {
   resetKey?: string;
 }
 
-/** The virtualised body of a Screen. */
+/** The virtualised body of a Screen. Its last row can scroll above the keyboard. */
 export function ScreenList<Item>({
   bottomPadding = GUTTER,
   resetKey,
   ...listProps
 }: ScreenListProps<Item>) {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const listRef = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -33,7 +35,7 @@ export function ScreenList<Item>({
       maintainVisibleContentPosition={CONTENT_POSITION}
       contentContainerStyle={{
         paddingHorizontal: GUTTER,
-        paddingBottom: bottomPadding + insets.bottom,
+        paddingBottom: bottomPadding + Math.max(insets.bottom, keyboardHeight),
       }}
       {...listProps}
     />

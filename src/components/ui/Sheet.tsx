@@ -24,11 +24,18 @@ function SheetHandle() {
 
 interface SheetProps {
   title: string;
+  /** Leaves vertical drags to the content, so that only the handle moves the sheet. */
+  hasDraggableContent?: boolean;
   onClose(): void;
 }
 
 /** A bottom sheet as tall as its content, open while mounted. For text entry use Dialog. */
-export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps>) {
+export function Sheet({
+  title,
+  hasDraggableContent = false,
+  onClose,
+  children,
+}: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isReduceMotionEnabled = useIsReduceMotionEnabled();
@@ -41,6 +48,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
         accessibilityLabel={null}
         animateOnMount={!isReduceMotionEnabled}
         enablePanDownToClose
+        enableContentPanningGesture={!hasDraggableContent}
         topInset={insets.top + GUTTER}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}

@@ -7,12 +7,15 @@ import { MIN_CALENDAR_DATE, toCalendarDate, toLocalDate } from '@/domain/calenda
 import type { DatePickerProps } from '../datePicker';
 
 const MINIMUM_DATE = toLocalDate(MIN_CALENDAR_DATE);
+// The iOS calendar has a fixed size.
+const CALENDAR_STYLE = { alignSelf: 'center' } as const;
 
 function InlineDatePicker(props: DatePickerProps) {
   return (
     <DateTimePicker
       mode="date"
       display="inline"
+      style={CALENDAR_STYLE}
       accessibilityLabel={props.label}
       value={toLocalDate(props.value)}
       minimumDate={MINIMUM_DATE}
