@@ -51,7 +51,7 @@ export function DevApp() {
   if (!environment) return null;
   return (
     <View style={[styles.root, isBesideApp && styles.sideBySideRoot]}>
-      <View style={isBesideApp ? styles.phoneFrame : styles.app}>
+      <View role="main" style={isBesideApp ? styles.phoneFrame : styles.app}>
         <AppRoot
           services={environment.services}
           routeContext={routeContext}
