@@ -1,7 +1,15 @@
-import { enterText, pressControl, renderApp, type RenderAppOptions } from '@/testing/renderApp';
+import {
+  applyChange,
+  enterText,
+  pressControl,
+  renderApp,
+  type RenderAppOptions,
+} from '@/testing/renderApp';
 
 import { screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
+import { createUpsert } from '@/domain/records/logRecord';
 import { BEN_LOMOND_ID, BEN_NEVIS_ID, SCAFELL_PIKE_ID } from '@/testing/builders';
 import { buildActivationRecords, buildAlmostCompleteList } from '@/testing/recordBuilders';
 
@@ -64,6 +72,15 @@ test('an import that completes a round leads to its certificate', async () => {
   await importPastColumns(['Date,Peak', '2024-06-15,Mount Marcy'], {
     records: buildAlmostCompleteList(),
   });
+  await pressControl('Add 1 day');
+  expect(screen.getByText(/Round 1 complete/)).toBeOnTheScreen();
+});
+
+test('an import that completes an inactive list leads to its certificate', async () => {
+  const records = [
+    createUpsert('customList', { id: 'bens', title: 'Bens', peakIds: [BEN_NEVIS_ID] }),
+  ];
+  await importPastColumns(['Date,Peak', '2024-06-15,Ben Nevis'], { records });
   await pressControl('Add 1 day');
   expect(screen.getByText(/Round 1 complete/)).toBeOnTheScreen();
 });
@@ -170,6 +187,32 @@ test('going back from an edited review asks first', async () => {
   await pressControl('Back');
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  describe("Android's back button", () => {
+    const pressBackButton = () => applyChange(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    test('returns from the doubtful rows to the columns', async () => {
+      await importPastColumns(BEN_MORE_LINES);
+      await pressBackButton();
+      expect(screen.getByRole('button', { name: /^Peak name/ })).toBeOnTheScreen();
+    });
+
+    test('returns from the review to the doubtful rows', async () => {
+      await importPastColumns(BEN_MORE_LINES);
+      await pressControl('Skip all');
+      await pressBackButton();
+      expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+    });
+
+    test('closes a dialog without leaving its step', async () => {
+      await importPastColumns(['Date,Peak', '1998,Ben Lomond']);
+      await pressControl('Correct, Row 2');
+      await pressBackButton();
+      expect(screen.getByRole('button', { name: 'Correct, Row 2' })).toBeOnTheScreen();
+    });
+  });
+}
 
 test('names the row that makes a file unreadable', async () => {
   await importCsv(['Date,Peak', '2024-06-15,"Ben Nevis']);

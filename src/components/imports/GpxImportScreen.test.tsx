@@ -12,6 +12,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { PickedFile } from '@/services/filePicker';
 import { BEN_LOMOND_ID, BEN_NEVIS_ID } from '@/testing/builders';
+import { buildDayRecord } from '@/testing/recordBuilders';
 
 import { redirectSystemPath } from '../../../app/+native-intent';
 import { buildPickedFile, renderImport } from './testing/renderImport';
@@ -58,6 +59,25 @@ test('importing a file twice adds nothing', async () => {
 
   expect(screen.getByRole('checkbox', { name: /^Ben Nevis.*Already in/ })).not.toBeChecked();
   expect(screen.getByRole('button', { name: 'Add 0 days' })).toBeDisabled();
+});
+
+describe('a day that syncs while the review is open', () => {
+  async function saveAfterSync(peakIds: string[]) {
+    const { runtime, readDays } = await importGpx(RIDGE_GPX);
+    const pulledDay = { ...buildDayRecord({ date: '2024-06-15', peakIds }), updatedAt: 1000 };
+    await applyChange(() => runtime.logStore.commitPulledRecords([pulledDay], async () => {}));
+    await pressControl('Add 1 day');
+    return (await readDays()).filter(({ source }) => source === 'gpx');
+  }
+
+  test('is not duplicated', async () => {
+    expect(await saveAfterSync([BEN_NEVIS_ID])).toMatchObject([{ peakIds: [CARN_MOR_DEARG_ID] }]);
+  });
+
+  test('can leave nothing to add', async () => {
+    expect(await saveAfterSync([BEN_NEVIS_ID, CARN_MOR_DEARG_ID])).toEqual([]);
+    expect(screen.getByText(/^Nothing/)).toBeOnTheScreen();
+  });
 });
 
 test('a double tap saves once', async () => {

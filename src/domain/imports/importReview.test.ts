@@ -10,6 +10,7 @@ import {
   summarizeReview,
   toDayOutDetails,
   toggleAscent,
+  updateLoggedAscents,
 } from './importReview';
 
 const LOGGED_DATE = '2024-06-15';
@@ -54,6 +55,24 @@ describe('selection', () => {
   it('keeps the identity of the days that a toggle does not change', () => {
     const review = createReview(buildProposedDay(null, ['a']), buildProposedDay(null, ['b']));
     expect(toggleAscent(review, 0, 'a').days[1]).toBe(review.days[1]);
+  });
+});
+
+describe('updateLoggedAscents', () => {
+  it('unselects a peak that was logged after the review opened', () => {
+    const review = createImportReview([buildProposedDay(LOGGED_DATE, ['a'])], buildAscentIndex([]));
+    expect(getFirstAscent(updateLoggedAscents(review, ASCENT_INDEX))?.isSelected).toBe(false);
+  });
+
+  it('keeps a duplicate that the user selected', () => {
+    const review = toggleAscent(createReview(buildProposedDay(LOGGED_DATE, ['a'])), 0, 'a');
+    expect(getFirstAscent(updateLoggedAscents(review, ASCENT_INDEX))?.isSelected).toBe(true);
+  });
+
+  it('does not select a peak that the user saw unselected', () => {
+    const review = createReview(buildProposedDay(LOGGED_DATE, ['a']));
+    const updatedReview = updateLoggedAscents(review, buildAscentIndex([]));
+    expect(getFirstAscent(updatedReview)?.isSelected).toBe(false);
   });
 });
 
@@ -149,7 +168,11 @@ describe('validation', () => {
 
 describe('toDayOutDetails', () => {
   it('returns the selected peaks with the details of their day', () => {
-    const details = { weatherCondition: 'fog', temperatureC: -2, companions: ['Ann'] } as const;
+    const details = {
+      weatherCondition: 'fog',
+      temperatureC: -2,
+      companions: ['Companion A'],
+    } as const;
     const review = createReview({
       ...buildProposedDay(LOGGED_DATE, ['a', 'b'], 'Icy'),
       ...details,

@@ -92,6 +92,22 @@ export function createImportReview(
   return { days, nextDayId: days.length, ascentIndex };
 }
 
+/**
+ * Unselects the ascents that `ascentIndex` has gained since they were evaluated. A duplicate that
+ * the user selected deliberately stays selected.
+ */
+export function updateLoggedAscents(review: ImportReview, ascentIndex: AscentIndex): ImportReview {
+  const days = review.days.map((day) => ({
+    ...day,
+    ascents: day.ascents.map((ascent) =>
+      ascent.isAlreadyLogged
+        ? ascent
+        : evaluateAscent(ascent, ascent.isSelectedIfNew, day.date, ascentIndex),
+    ),
+  }));
+  return { ...review, days, ascentIndex };
+}
+
 export function toggleAscent(review: ImportReview, dayId: number, peakId: string): ImportReview {
   return updateDay(review, dayId, (day) => ({
     ...day,
@@ -197,7 +213,9 @@ export function toDayOutDetails(review: ImportReview, today: CalendarDate): DayO
       throw new RangeError(`day ${day.id} with date ${date} has error ${dateError}`);
     }
     const dayKey = createDayKey(day);
-    const selectedIds = day.ascents.filter((ascent) => ascent.isSelected).map((a) => a.peakId);
+    const selectedIds = day.ascents
+      .filter(({ isSelected }) => isSelected)
+      .map(({ peakId }) => peakId);
     const peakIds = [...new Set([...(detailsByKey.get(dayKey)?.peakIds ?? []), ...selectedIds])];
     detailsByKey.set(dayKey, {
       date,

@@ -26,6 +26,7 @@ import type { DoubtfulRow } from '@/domain/imports/csv/types';
 import type { CsvSession } from '@/hooks/importsCsv';
 
 import { SummaryCard } from '../SummaryCard';
+import { useStepBack } from '../useStepBack';
 import { CorrectionDialog } from './CorrectionDialog';
 import { DoubtfulRowCard } from './DoubtfulRowCard';
 
@@ -49,6 +50,7 @@ export function DoubtfulRowsStep({ session, rows, onBack, onContinue }: Doubtful
     ? t('imports.rows.toCheck', { count: rows.length })
     : t('imports.rows.done');
   useAnnouncement(title);
+  useStepBack(onBack);
 
   const appliesToName = ({ nameKey }: DoubtfulRow) => !splitNameKeys.includes(nameKey);
 

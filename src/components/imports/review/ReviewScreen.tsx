@@ -20,7 +20,6 @@ import {
   moveAscentToDate,
   type ReviewDay,
   summarizeReview,
-  toDayOutDetails,
   toggleAscent,
 } from '@/domain/imports/importReview';
 import { listReviewRows, orderDaysForReview } from '@/domain/imports/reviewRows';
@@ -29,6 +28,7 @@ import { useToday } from '@/hooks/device';
 import { useFormatter } from '@/hooks/runtime';
 
 import { SummaryCard } from '../SummaryCard';
+import { useStepBack } from '../useStepBack';
 import { ChangeDateDialog } from './ChangeDateDialog';
 import { ReviewAscentRow } from './ReviewAscentRow';
 import { ReviewDayHeading } from './ReviewDayHeading';
@@ -62,11 +62,13 @@ export function ReviewScreen({
   );
   const [review, setReview] = useState(initialReview);
   const [editedDay, setEditedDay] = useState<ReviewDay | null>(null);
-  const { submitDays, isSaving, errorMessage } = useImportSubmission(source, allowLeaving);
+  const { submitReview, isSaving, errorMessage } = useImportSubmission(source, allowLeaving);
   const rows = useMemo(() => listReviewRows(review.days), [review]);
   const summary = useMemo(() => summarizeReview(review, today), [review, today]);
   const { selectedDayCount, selectedAscentCount, alreadyLoggedCount, invalidDayIds } = summary;
+  const goBack = onBack ? () => onBack(review !== initialReview) : null;
   useAnnouncement(t('imports.review.title'));
+  useStepBack(isSaving ? null : goBack);
 
   const handleToggle = useCallback(
     (dayId: number, peakId: string) => setReview((current) => toggleAscent(current, dayId, peakId)),
@@ -117,13 +119,13 @@ export function ReviewScreen({
           label={onBack ? t('common.back') : t('discard.confirm')}
           variant="secondary"
           isDisabled={isSaving}
-          onPress={onBack ? () => onBack(review !== initialReview) : navigateBack}
+          onPress={goBack ?? navigateBack}
         />
         <Button
           label={t('imports.review.add', { count: selectedDayCount })}
           isDisabled={!summary.canSave}
           isBusy={isSaving}
-          onPress={() => void submitDays(toDayOutDetails(review, today))}
+          onPress={() => void submitReview(review)}
         />
       </ButtonRow>
     </>

@@ -8,26 +8,17 @@ import {
 } from '@/components/shared/useWriteErrorHandler';
 import { playSuccessHaptic } from '@/components/ui/haptics';
 import { ProRequiredError } from '@/domain/access';
-import type { DayOut, DayOutDetails } from '@/domain/days/dayOut';
-import {
-  createImportedDays,
-  findCompletedRound,
-  type ImportSource,
-} from '@/domain/imports/importedDays';
+import type { DayOut } from '@/domain/days/dayOut';
+import type { ImportSource } from '@/domain/imports/importedDays';
+import type { ImportReview } from '@/domain/imports/importReview';
 import { openPaywall } from '@/hooks/access';
-import { useAscentIndex } from '@/hooks/ascents';
-import { useSaveImportedDays, useUndoImport } from '@/hooks/imports';
-import { useActiveLists } from '@/hooks/lists';
-import { useServices } from '@/hooks/runtime';
+import { useSaveImport, useUndoImport } from '@/hooks/imports';
 import { showSnackbar } from '@/store/snackbarStore';
 
 /** The steps from a confirmed review to the Journal: the write, Undo and a completed round. */
 export function useImportSubmission(source: ImportSource, allowLeaving: () => void) {
   const { t } = useTranslation();
-  const { clock, generateId } = useServices();
-  const activeLists = useActiveLists();
-  const ascents = useAscentIndex();
-  const saveDays = useSaveImportedDays();
+  const saveImport = useSaveImport(source);
   const undoImport = useUndoImport();
   const describeWriteError = useDescribeWriteError();
   const handleWriteError = useWriteErrorHandler();
@@ -35,7 +26,7 @@ export function useImportSubmission(source: ImportSource, allowLeaving: () => vo
   // Stays set after a successful write, until the review unmounts, so that a second tap does nothing.
   const hasStartedWrite = useRef(false);
 
-  function showResult(days: readonly DayOut[]) {
+  function confirmAddedDays(days: readonly DayOut[]) {
     const showUndone = () => showSnackbar({ message: t('imports.undone') });
     playSuccessHaptic();
     showSnackbar({
@@ -45,28 +36,30 @@ export function useImportSubmission(source: ImportSource, allowLeaving: () => vo
         onPress: () => void undoImport.mutateAsync(days).then(showUndone, handleWriteError),
       },
     });
+  }
+
+  async function saveAndLeave(review: ImportReview) {
+    const { days, completedRound } = await saveImport.mutateAsync(review);
+    if (days.length > 0) confirmAddedDays(days);
+    else showSnackbar({ message: t('imports.review.nothingToAdd') });
     allowLeaving();
     router.dismissTo('/journal');
-    const completedRound = findCompletedRound(activeLists, ascents, days);
     if (completedRound) router.push({ pathname: '/round-complete', params: completedRound });
   }
 
-  async function submitDays(details: readonly DayOutDetails[]): Promise<void> {
+  async function submitReview(review: ImportReview): Promise<void> {
     if (hasStartedWrite.current) return;
     hasStartedWrite.current = true;
     setErrorMessage(null);
-    const days = createImportedDays(details, source, { now: clock.getNow(), generateId });
     try {
-      await saveDays.mutateAsync(days);
+      await saveAndLeave(review);
     } catch (error) {
       hasStartedWrite.current = false;
       if (error instanceof ProRequiredError) {
-        openPaywall(error.feature, () => void submitDays(details));
+        openPaywall(error.feature, () => void submitReview(review));
       } else setErrorMessage(describeWriteError(error));
-      return;
     }
-    showResult(days);
   }
 
-  return { submitDays, isSaving: saveDays.isPending, errorMessage };
+  return { submitReview, isSaving: saveImport.isPending, errorMessage };
 }
