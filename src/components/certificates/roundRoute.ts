@@ -10,6 +10,10 @@ export function createCertificateHref({ list, round }: CompletedRound) {
   return { pathname: '/certificate', params: { listId: list.id, roundNumber: round.number } };
 }
 
+export function createCompletionHref({ list, round }: CompletedRound) {
+  return { pathname: '/round-complete', params: { listId: list.id, roundNumber: round.number } };
+}
+
 /** The round that the route's parameters name, or null when there is no such list or round. */
 export function useRouteRound() {
   const { listId, roundNumber } = useLocalSearchParams<{ listId?: string; roundNumber?: string }>();

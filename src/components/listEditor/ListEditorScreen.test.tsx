@@ -162,6 +162,42 @@ describe('members', () => {
   });
 });
 
+describe('completion', () => {
+  async function removeLastUnclimbedMember() {
+    const day = buildDayRecord({ peakIds: [BEN_LOMOND_ID, CUSTOM_PEAK.id] });
+    await openStoredList({ records: [...buildCustomList(), day] });
+    await pressControl(/^Ben Nevis/);
+    await pressControl('Remove from list');
+    await pressControl('Save list');
+  }
+
+  test('removing the last unclimbed member leads to the completion moment', async () => {
+    await removeLastUnclimbedMember();
+    expect(screen.getByRole('button', { name: 'View certificate' })).toBeOnTheScreen();
+  });
+
+  test('the completion moment returns to the list', async () => {
+    await removeLastUnclimbedMember();
+    await pressControl('Done');
+    expect(screen.getByRole('button', { name: 'List options' })).toBeOnTheScreen();
+  });
+
+  test('a new list of climbed peaks leads to the completion moment', async () => {
+    await openNewList({ records: [buildDayRecord({ peakIds: [MATTERHORN_ID] })] });
+    await enterText('List name', 'Horns');
+    await addMatterhorn();
+    await pressControl('Save list');
+    expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+  });
+
+  test('renaming a complete list does not repeat the completion moment', async () => {
+    await openStoredList({ records: buildCompleteCustomList() });
+    await enterText('List name', 'Renamed');
+    await pressControl('Save list');
+    expect(screen.getByRole('button', { name: 'List options' })).toBeOnTheScreen();
+  });
+});
+
 describe('deletion', () => {
   test('waits for confirmation', async () => {
     const { readLists } = await openStoredList();

@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createCompletionHref } from '@/components/certificates/roundRoute';
 import { useDescribeWriteError } from '@/components/shared/useWriteErrorHandler';
 import { playSuccessHaptic } from '@/components/ui/haptics';
 import { navigateBack } from '@/components/ui/NavigationBar';
 import { ProRequiredError } from '@/domain/access';
+import { findRoundCompletedByEdit } from '@/domain/certificates/completedRounds';
 import {
   type CustomListFormValues,
   findRevertedRounds,
@@ -74,6 +76,8 @@ export function useListSubmission(listId: string | null, allowLeaving: () => voi
     allowLeaving();
     if (isNew) router.replace({ pathname: '/lists/[listId]', params: { listId: list.id } });
     else navigateBack();
+    const completedRound = findRoundCompletedByEdit(storedList, list, ascents);
+    if (completedRound) router.push(createCompletionHref(completedRound));
   }
 
   async function deleteAndLeave(deletedListId: string) {

@@ -2,7 +2,7 @@ import type { CalendarDate } from '../calendarDate';
 import type { AscentIndex } from '../days/ascentIndex';
 import { compareDays } from '../days/dayOut';
 import type { PeakList } from '../lists/peakList';
-import { createCertificateId } from '../records/logRecord';
+import { createCertificateId, type CustomList } from '../records/logRecord';
 import { calculateListProgress, type Round } from '../rounds/rounds';
 
 export interface CompletedRound {
@@ -35,6 +35,21 @@ export function listCompletedRounds(
       ),
     )
     .sort((a, b) => b.completedOn.localeCompare(a.completedOn) || b.round.number - a.round.number);
+}
+
+/** Returns the latest round that saving `editedList` completes. `storedList` is absent for a new list. */
+export function findRoundCompletedByEdit(
+  storedList: PeakList | undefined,
+  editedList: CustomList,
+  ascents: AscentIndex,
+): CompletedRound | undefined {
+  const previousRounds = storedList ? listCompletedRounds([storedList], ascents) : [];
+  const { activatedAt = null, roundStarts = [] } = storedList ?? {};
+  const list: PeakList = { ...editedList, kind: 'custom', activatedAt, roundStarts };
+  return listCompletedRounds([list], ascents).find(
+    ({ certificateId }) =>
+      !previousRounds.some((previous) => previous.certificateId === certificateId),
+  );
 }
 
 /** Counts the days that added a peak to `round`, and finds the peak that was added last. */
