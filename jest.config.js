@@ -15,12 +15,18 @@ const UNTRANSPILED_PACKAGES = [
   'internmap',
 ];
 
-function createPlatformProject(platform) {
+/** Code that never reads the platform. Its tests run under the first preset only. */
+const PLATFORM_INDEPENDENT_PATHS = ['src/(domain|db|sync|i18n|theme)/', 'scripts/', 'plugins/'].map(
+  (path) => `<rootDir>/${path}`,
+);
+
+function createPlatformProject(platform, ignoredPaths) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ['<rootDir>/{src,dev,modules,plugins,scripts}/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: ['/node_modules/', ...ignoredPaths],
     modulePathIgnorePatterns: ['<rootDir>/output/'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/src/testing/setUpJest.ts'],
@@ -39,7 +45,11 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  projects: [createPlatformProject('ios'), createPlatformProject('android')],
+  projects: [
+    createPlatformProject('ios', []),
+    createPlatformProject('android', PLATFORM_INDEPENDENT_PATHS),
+  ],
   testTimeout: 120_000,
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '2GB',
 };

@@ -31,7 +31,7 @@ async function restoreAfterEdits(createBlobStore: () => BlobStore) {
   await savePhotoDay(first);
   await first.saveDay(buildDayOut({ id: 'deleted-day' }));
   await syncDevices(first, second);
-  await second.saveDay({ ...photoDay, companions: ['Morag'] });
+  await second.saveDay({ ...photoDay, companions: ['Holder'] });
   await first.deleteDay('deleted-day');
   await syncDevices(first, second);
 
@@ -45,7 +45,7 @@ async function restoreAfterEdits(createBlobStore: () => BlobStore) {
 
 const EXPECTED_RESTORE = {
   outcome: { status: 'upToDate' },
-  days: [{ ...photoDay, companions: ['Morag'] }],
+  days: [{ ...photoDay, companions: ['Holder'] }],
   photoBytes: [...PHOTO_BYTES],
 };
 

@@ -72,7 +72,7 @@ describe('merging', () => {
       id: 'list:1',
       listId: 'list',
       roundNumber: 1,
-      holderName: 'Morag',
+      holderName: 'Holder',
       issuedOn: day.date,
     };
     await first.logStore.commitLocalChanges([
@@ -95,13 +95,13 @@ describe('merging', () => {
   test('a fresh install overwrites nothing', async () => {
     const createProfile = (holderName: string) =>
       createUpsert('profile', { id: PROFILE_ID, holderName });
-    await first.logStore.commitLocalChanges([createProfile('Morag')]);
+    await first.logStore.commitLocalChanges([createProfile('Holder')]);
     second.advanceClock(DAY_MS);
     await second.logStore.commitLocalChanges([{ ...createProfile(''), updatedAt: 0 }]);
     await syncDevices(second, first);
     for (const { database } of [first, second]) {
       expect(await findRecordValue(database, 'profile', PROFILE_ID)).toMatchObject({
-        holderName: 'Morag',
+        holderName: 'Holder',
       });
     }
   });

@@ -19,7 +19,7 @@ const VALUES: RecordValues = {
     holderName: '',
     issuedOn: '2024-06-15',
   },
-  profile: { id: 'profile', holderName: 'Morag' },
+  profile: { id: 'profile', holderName: 'Holder' },
 };
 
 function buildRecord(type: keyof RecordValues, overrides: object = {}) {
