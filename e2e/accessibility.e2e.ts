@@ -4,7 +4,8 @@ import { describe, test } from 'node:test';
 import axe from 'axe-core';
 import type { Page } from 'playwright-core';
 
-import { listScenes, runScene } from './support/scenes';
+import type { PreviewApp } from './support/previewApp';
+import { createSceneRunner, listScenes } from './support/scenes';
 import { browserLaunch, previewUrl } from './support/testBrowser';
 
 const DISABLED_RULE_IDS = [
@@ -14,17 +15,23 @@ const DISABLED_RULE_IDS = [
   // listControlFaults checks instead that the name contains every visible word.
   'label-content-name-mismatch',
 ];
+const ALL_RULES: axe.RunOptions = {
+  rules: Object.fromEntries(DISABLED_RULE_IDS.map((ruleId) => [ruleId, { enabled: false }])),
+};
+/** The schemes share their markup, so only these rules can give another result in the second. */
+const COLOR_RULES: axe.RunOptions = { runOnly: ['color-contrast', 'link-in-text-block'] };
 const MIN_TARGET_SIZE = 44;
+/** Keeps two cores busy while one scene waits. */
+const CONCURRENT_SCENE_COUNT = 3;
 
-async function listViolations(page: Page): Promise<string[]> {
-  const rules = Object.fromEntries(DISABLED_RULE_IDS.map((ruleId) => [ruleId, { enabled: false }]));
-  const { violations } = await page.evaluate(
-    (options) => (globalThis as unknown as { axe: typeof axe }).axe.run(options),
-    { rules, resultTypes: ['violations' as const] },
-  );
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`),
-  );
+function listViolations(page: Page, ruleOptions: axe.RunOptions): Promise<string[]> {
+  return page.evaluate(async (options) => {
+    const pageAxe = (globalThis as unknown as { axe: typeof axe }).axe;
+    const { violations } = await pageAxe.run({ ...options, resultTypes: ['violations'] });
+    return violations.flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`),
+    );
+  }, ruleOptions);
 }
 
 /** Lists controls that are too small to tap, or that voice control cannot address by their text. */
@@ -51,25 +58,23 @@ function listControlFaults(page: Page): Promise<string[]> {
   }, MIN_TARGET_SIZE);
 }
 
-describe('accessibility audit', { concurrency: 2 }, () => {
+async function auditScene({ page, pageErrors, setColorScheme }: PreviewApp): Promise<void> {
+  await page.evaluate(axe.source);
+  const faults = [...(await listControlFaults(page)), ...(await listViolations(page, ALL_RULES))];
+  await setColorScheme('dark');
+  faults.push(...(await listViolations(page, COLOR_RULES)), ...pageErrors.map(String));
+  assert.deepEqual([...new Set(faults)], []);
+}
+
+const sceneRunner = browserLaunch.then((browser) =>
+  createSceneRunner(browser, { url: previewUrl }),
+);
+
+describe('accessibility audit', { concurrency: CONCURRENT_SCENE_COUNT }, () => {
   for (const [name, scene] of listScenes(process.env.SCENES?.split(','))) {
     test(name, async () => {
-      await runScene(
-        await browserLaunch,
-        { url: previewUrl },
-        scene,
-        async ({ page, pageErrors, waitUntilSettled }) => {
-          await waitUntilSettled();
-          await page.evaluate(axe.source);
-          const faults = [...pageErrors.map(String), ...(await listControlFaults(page))];
-          for (const colorScheme of ['light', 'dark'] as const) {
-            await page.emulateMedia({ colorScheme });
-            await waitUntilSettled();
-            faults.push(...(await listViolations(page)));
-          }
-          assert.deepEqual([...new Set(faults)], []);
-        },
-      );
+      const runScene = await sceneRunner;
+      await runScene(scene, auditScene);
     });
   }
 });

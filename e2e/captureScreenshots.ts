@@ -6,17 +6,18 @@ import { parseArgs } from 'node:util';
 import { isLanguageTag } from '@/i18n/languages';
 
 import { launchChromium } from './support/launchChromium';
-import { PHONE_VIEWPORT, type PreviewApp } from './support/previewApp';
+import type { PreviewApp } from './support/previewApp';
+import { PHONE_VIEWPORT } from './support/previewPage';
 import { OUTPUT_DIRECTORY, startPreviewServer } from './support/previewServer';
-import { listScenes, runScene } from './support/scenes';
+import { createSceneRunner, listScenes } from './support/scenes';
 
 const MAX_ERROR_LENGTH = 300;
 const VARIANTS = {
-  light: { colorScheme: 'light', viewport: PHONE_VIEWPORT, textSize: '100' },
-  dark: { colorScheme: 'dark', viewport: PHONE_VIEWPORT, textSize: '100' },
-  small: { colorScheme: 'light', viewport: { width: 320, height: 568 }, textSize: '100' },
-  tablet: { colorScheme: 'light', viewport: { width: 820, height: 1180 }, textSize: '100' },
-  largeText: { colorScheme: 'light', viewport: PHONE_VIEWPORT, textSize: '200' },
+  light: { colorScheme: 'light', viewport: PHONE_VIEWPORT, fontScale: 1 },
+  dark: { colorScheme: 'dark', viewport: PHONE_VIEWPORT, fontScale: 1 },
+  small: { colorScheme: 'light', viewport: { width: 320, height: 568 }, fontScale: 1 },
+  tablet: { colorScheme: 'light', viewport: { width: 820, height: 1180 }, fontScale: 1 },
+  largeText: { colorScheme: 'light', viewport: PHONE_VIEWPORT, fontScale: 2 },
 } as const;
 
 const { values: options, positionals: namePrefixes } = parseArgs({
@@ -29,11 +30,11 @@ const { values: options, positionals: namePrefixes } = parseArgs({
 });
 
 async function captureVariants(app: PreviewApp, sceneName: string): Promise<void> {
-  for (const [variantName, { colorScheme, viewport, textSize }] of Object.entries(VARIANTS)) {
+  for (const [variantName, { colorScheme, viewport, fontScale }] of Object.entries(VARIANTS)) {
     if (!options.variants.split(',').includes(variantName)) continue;
-    await app.page.emulateMedia({ colorScheme });
+    await app.setColorScheme(colorScheme);
     await app.page.setViewportSize(viewport);
-    await app.applyControl('textSize', textSize);
+    await app.setFontScale(fontScale);
     await app.waitUntilSettled();
     const path = join(
       OUTPUT_DIRECTORY,
@@ -51,11 +52,15 @@ async function captureScreenshots(): Promise<void> {
     throw new Error(`language ${languageTag} is not an interface locale`);
   const server = await startPreviewServer();
   const browser = await launchChromium();
-  const previewOptions = { url: server.url, languageTag, deviceScaleFactor: Number(options.scale) };
+  const runScene = createSceneRunner(browser, {
+    url: server.url,
+    languageTag,
+    deviceScaleFactor: Number(options.scale),
+  });
 
   for (const [name, scene] of listScenes(namePrefixes)) {
     try {
-      await runScene(browser, previewOptions, scene, (app) => captureVariants(app, name));
+      await runScene(scene, (app) => captureVariants(app, name));
       console.log(`captured ${name}`);
     } catch (error) {
       console.error(`scene ${name} failed: ${String(error).slice(0, MAX_ERROR_LENGTH)}`);

@@ -15,6 +15,7 @@ import { createFakePhotoStore, JPEG_DATA_URI_PREFIX } from '../photoStore.fake';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserCertificateExporter } from './browserCertificateExporter';
 import { chooseFiles, downloadFile, fetchBase64 } from './browserFiles';
+import { trackConnection, waitUntilIdle } from './idleMonitor';
 import { imitatePhoneStyles } from './phoneStyles';
 
 /** Replaces the in-memory fakes of device features with stand-ins that a person can use in a browser. */
@@ -26,10 +27,12 @@ export async function createBrowserServices(
     await openPersistedMap(fakesConnection, 'photos', { encode: String, decode: String }),
   );
   imitatePhoneStyles(fakes.accessibilityMonitor);
+  globalThis.cairnbookBrowser = { waitUntilIdle, accessibilityMonitor: fakes.accessibilityMonitor };
 
   return {
     ...fakes,
     generateId: randomUUID,
+    openSqlConnection: async () => trackConnection(await fakes.openSqlConnection()),
     getDeviceLocale,
     storage: AsyncStorage,
     layoutDirection: {

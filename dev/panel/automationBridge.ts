@@ -13,7 +13,14 @@ export interface AutomationBridge {
   router: typeof router;
 }
 
+/** The part that exists before the log opens, and so on the failure screens too. */
+export interface BrowserBridge {
+  accessibilityMonitor: FakeServices['accessibilityMonitor'];
+  waitUntilIdle(quietDurationMs: number): Promise<void>;
+}
+
 declare global {
+  var cairnbookBrowser: BrowserBridge;
   var cairnbookDev: AutomationBridge;
   /** Set before the page loads, to give the app the whole viewport. */
   var isDevPanelHidden: boolean | undefined;

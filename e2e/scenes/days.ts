@@ -1,5 +1,5 @@
 import { BEN_NEVIS_ID, MATTERHORN_ID } from '@/testing/builders';
-import { buildDayRecord } from '@/testing/recordBuilders';
+import { buildCompleteList, buildDayRecord } from '@/testing/recordBuilders';
 
 import { matchText, type PreviewApp } from '../support/previewApp';
 import type { Scenes } from '../support/scenes';
@@ -26,6 +26,12 @@ async function openStoredDay(app: PreviewApp) {
 
 const openNewDay = (app: PreviewApp) => openWithSample(app, `/log-day?peakIds=${BEN_NEVIS_ID}`);
 
+async function openPeakPicker(app: PreviewApp, query: string) {
+  await openNewDay(app);
+  await app.pressControl(app.t('logDay.addPeak'));
+  await app.enterText(app.t('peakSearch.placeholder'), query);
+}
+
 export default {
   'peak-climbed': (app) => openWithSample(app, `/peaks/${MATTERHORN_ID}`),
   'peak-unclimbed': (app) => app.navigateTo('/peaks/dobih-2'),
@@ -36,6 +42,41 @@ export default {
   },
   'log-day-new': openNewDay,
   'log-day-edit': openStoredDay,
+  'log-day-empty': (app) => app.navigateTo('/log-day'),
+  'log-day-peak-picker': (app) => openPeakPicker(app, 'ben'),
+  'log-day-peak-picker-no-match': (app) => openPeakPicker(app, 'zzz'),
+  async 'log-day-date'(app) {
+    await openNewDay(app);
+    await app.pressControl(matchText(app.t('common.today')));
+  },
+  async 'log-day-photo'(app) {
+    await openStoredDay(app);
+    await app.pressControl(app.t('photo.title'));
+  },
+  async 'log-day-saved'(app) {
+    await openNewDay(app);
+    await app.pressControl(app.t('logDay.save'));
+  },
+  async 'log-day-saved-another'(app) {
+    await openNewDay(app);
+    await app.pressControl(app.t('logDay.saveAndAdd'));
+  },
+  async 'log-day-save-failed'(app) {
+    await app.navigateTo(`/log-day?peakIds=${BEN_NEVIS_ID}`);
+    await app.page.evaluate(() => {
+      cairnbookDev.runtime.logStore.commitLocalChanges = () =>
+        Promise.reject(new Error('database or disk is full'));
+    });
+    await app.pressControl(app.t('logDay.save'));
+  },
+  async 'log-day-certificate-warning'(app) {
+    await app.applyControl('pro', 'annual');
+    await app.commitRecords(buildCompleteList());
+    await app.waitUntilSettled();
+    await app.navigateTo('/log-day?dayId=final-day');
+    await app.pressControl(app.t('logDay.delete'));
+    await app.page.getByRole('dialog').waitFor();
+  },
   async 'log-day-errors'(app) {
     await app.navigateTo('/log-day');
     await app.enterText(app.t('logDay.temperature'), '99');

@@ -1,3 +1,4 @@
+import { BEN_NEVIS_ID } from '@/testing/builders';
 import { buildActivationRecords, buildCompleteList } from '@/testing/recordBuilders';
 
 import { matchText, type PreviewApp } from '../support/previewApp';
@@ -18,7 +19,32 @@ async function loadLapsedLists(app: PreviewApp) {
   await app.commitRecords(buildActivationRecords('munros', 'wainwrights', 'alps-4000', 'corbetts'));
 }
 
+async function executeSql(app: PreviewApp, sql: string) {
+  await app.page.evaluate((script) => {
+    const { logStore, syncController } = cairnbookDev.runtime;
+    syncController.stop();
+    return logStore.database.executeScript(script);
+  }, sql);
+}
+
 export default {
+  async 'failure-newer-database'(app) {
+    await executeSql(app, 'PRAGMA user_version = 999');
+    await app.restartApp();
+  },
+  async 'failure-open'(app) {
+    // The first migration fails on tables that exist already.
+    await executeSql(app, 'PRAGMA user_version = 0');
+    await app.restartApp();
+  },
+  async 'failure-render'(app) {
+    await app.page.evaluate(() => {
+      const { database } = cairnbookDev.runtime.logStore;
+      database.selectRows = () => Promise.reject(new Error('disk I/O error'));
+    });
+    await app.navigateTo(`/peaks/${BEN_NEVIS_ID}`);
+    await app.findControl(app.t('common.retry')).waitFor();
+  },
   onboarding: (app) => app.navigateTo('/welcome'),
   async 'onboarding-language'(app) {
     await app.navigateTo('/welcome');
@@ -51,6 +77,10 @@ export default {
     await openSampleList(app, 'munros');
     await app.pressControl(app.t('common.search'));
     await app.enterText(app.t('listDetail.search'), 'Everest');
+  },
+  async 'list-none-climbed'(app) {
+    await app.navigateTo('/lists/donalds');
+    await app.pressControl(app.t('listDetail.filter.climbed', { number: 0 }));
   },
   async 'list-rounds'(app) {
     await openSampleList(app, 'wainwrights');

@@ -2,67 +2,41 @@ import type { Browser, Locator, Page } from 'playwright-core';
 
 import type { RecordChange } from '@/domain/records/logRecord';
 import { createTranslator } from '@/i18n/createTranslator';
-import type { LanguageTag } from '@/i18n/languages';
-import { type Settings, SETTINGS_STORAGE_KEY } from '@/store/settingsStore';
+import type { ColorScheme } from '@/theme/colors';
+import colorsJson from '@/theme/colors.json';
 
 import type {} from '../../dev/panel/automationBridge';
+import { openPage, type PreviewOptions } from './previewPage';
 
-export const PHONE_VIEWPORT = { width: 390, height: 844 };
-const ACTION_TIMEOUT_MS = 20_000;
 const LAUNCH_TIMEOUT_MS = 180_000;
-/** Covers a debounced search and the frames that a list needs to measure its rows. */
-const SETTLE_DURATION_MS = 250;
+/** How long the page must stay unchanged after an action. */
+const ACTION_QUIET_MS = 30;
+/** The same after typing. It exceeds the debounce of a search field. */
+const SETTLED_QUIET_MS = 100;
 
-export interface PreviewOptions {
-  url: string;
-  languageTag?: LanguageTag;
-  /** Stored before the first launch. Omit it for a true first launch. */
-  settings?: Partial<Settings>;
-  deviceScaleFactor?: number;
-}
+export type PreviewApp = Awaited<ReturnType<typeof launchPreviewApp>>;
 
-export type PreviewApp = Awaited<ReturnType<typeof openPreviewApp>>;
-
-async function openPage(
-  browser: Browser,
-  { languageTag = 'en', settings, deviceScaleFactor }: PreviewOptions,
-): Promise<Page> {
-  const context = await browser.newContext({
-    viewport: PHONE_VIEWPORT,
-    deviceScaleFactor,
-    locale: languageTag === 'en' ? 'en-GB' : languageTag,
-    reducedMotion: 'reduce',
-  });
-  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  // tsx wraps named functions in __name, which must exist wherever their source is evaluated.
-  await context.addInitScript(
-    'globalThis.__name = (value) => value; globalThis.isDevPanelHidden = true;',
-  );
-  if (settings) {
-    await context.addInitScript(
-      ([key, value]) => localStorage.setItem(key, localStorage.getItem(key) ?? value),
-      [SETTINGS_STORAGE_KEY, JSON.stringify(settings)] as const,
-    );
-  }
-  // A dev server would otherwise reload the page whenever a source file changes.
-  await context.routeWebSocket(/\/(hot|message)/, () => {});
-  return context.newPage();
-}
-
-/** Opens the browser preview with empty storage, and returns the actions that a test can take. */
+/** Opens the browser preview with empty storage. */
 export async function openPreviewApp(browser: Browser, options: PreviewOptions) {
-  const page = await openPage(browser, options);
+  return launchPreviewApp(await openPage(browser, options), options);
+}
+
+/** Loads the preview in `page`, and returns the actions that a test can take. */
+export async function launchPreviewApp(page: Page, options: PreviewOptions) {
   const pageErrors: Error[] = [];
   page.on('pageerror', (error) => pageErrors.push(error));
 
-  const waitUntilSettled = () => page.waitForTimeout(SETTLE_DURATION_MS);
+  const waitUntilIdle = (quietDurationMs: number) =>
+    page.evaluate((durationMs) => cairnbookBrowser.waitUntilIdle(durationMs), quietDurationMs);
+  const waitUntilSettled = () => waitUntilIdle(SETTLED_QUIET_MS);
 
   async function launchApp(): Promise<void> {
     await page.goto(options.url, { timeout: LAUNCH_TIMEOUT_MS });
-    await page.waitForFunction(() => Boolean(globalThis.cairnbookDev), null, {
+    // Every first screen has a heading, the failure screens included.
+    await page.waitForFunction(() => document.querySelector('[role=heading]') !== null, null, {
       timeout: LAUNCH_TIMEOUT_MS,
     });
-    await waitUntilSettled();
+    await waitUntilIdle(ACTION_QUIET_MS);
   }
 
   /** Finds the first visible control. A string must equal its whole accessible name. */
@@ -86,7 +60,7 @@ export async function openPreviewApp(browser: Browser, options: PreviewOptions) 
 
     async pressControl(name: string | RegExp) {
       await findControl(name).click();
-      await waitUntilSettled();
+      await waitUntilIdle(ACTION_QUIET_MS);
     },
     async enterText(label: string, text: string) {
       await page
@@ -98,7 +72,7 @@ export async function openPreviewApp(browser: Browser, options: PreviewOptions) 
     },
     async navigateTo(href: string) {
       await page.evaluate((target) => cairnbookDev.router.navigate(target), href);
-      await waitUntilSettled();
+      await waitUntilIdle(ACTION_QUIET_MS);
     },
     /** Applies an option of the dev panel, for example `('pro', 'annual')`. */
     async applyControl(controlName: string, optionName: string) {
@@ -110,14 +84,29 @@ export async function openPreviewApp(browser: Browser, options: PreviewOptions) 
         },
         [controlName, optionName] as const,
       );
-      await waitUntilSettled();
+      await waitUntilIdle(ACTION_QUIET_MS);
+    },
+    /** Resolves once the app has drawn itself in `colorScheme`. */
+    async setColorScheme(colorScheme: ColorScheme) {
+      await page.emulateMedia({ colorScheme });
+      await page
+        .locator(`[style*="--color-background: ${colorsJson[colorScheme].background}" i]`)
+        .waitFor({ state: 'attached' });
+      await waitUntilIdle(0);
+    },
+    async setFontScale(fontScale: number) {
+      await page.evaluate(
+        (settings) => cairnbookBrowser.accessibilityMonitor.setSettings(settings),
+        { fontScale },
+      );
+      await waitUntilIdle(ACTION_QUIET_MS);
     },
     async commitRecords(records: readonly RecordChange[]) {
       await page.evaluate(
         (changes) => cairnbookDev.runtime.logStore.commitLocalChanges(changes),
         records,
       );
-      await waitUntilSettled();
+      await waitUntilIdle(ACTION_QUIET_MS);
     },
   };
 }

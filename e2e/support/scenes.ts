@@ -2,9 +2,10 @@ import { readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 
-import type { Browser } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 
-import { openPreviewApp, type PreviewApp, type PreviewOptions } from './previewApp';
+import { launchPreviewApp, type PreviewApp } from './previewApp';
+import { openPage, type PreviewOptions, resetPage } from './previewPage';
 
 /** Brings a newly installed app into one state of one screen. */
 export type Scene = (app: PreviewApp) => Promise<unknown>;
@@ -27,22 +28,30 @@ export function listScenes(namePrefixes: readonly string[] = []): [name: string,
     );
 }
 
-/** Sets `scene` up in a new browser context with onboarding complete, then calls `inspectScene`. */
-export async function runScene(
-  browser: Browser,
-  options: PreviewOptions,
-  scene: Scene,
-  inspectScene: (app: PreviewApp) => Promise<void>,
-): Promise<void> {
-  const app = await openPreviewApp(browser, {
-    ...options,
-    settings: { hasCompletedOnboarding: true },
-  });
-  try {
-    await scene(app);
-    await app.page.mouse.move(0, 0);
-    await inspectScene(app);
-  } finally {
-    await app.closeApp();
-  }
+/**
+ * Returns a function that sets a scene up on empty storage with onboarding complete, then calls
+ * `inspectScene`. It reuses pages, because one that has compiled the bundle launches twice as fast.
+ */
+export function createSceneRunner(browser: Browser, previewOptions: PreviewOptions) {
+  const options = { ...previewOptions, settings: { hasCompletedOnboarding: true } };
+  const idlePages: Page[] = [];
+
+  return async function runScene(
+    scene: Scene,
+    inspectScene: (app: PreviewApp) => Promise<void>,
+  ): Promise<void> {
+    const page = idlePages.pop() ?? (await openPage(browser, options));
+    try {
+      const app = await launchPreviewApp(page, options);
+      await scene(app);
+      await page.mouse.move(0, 0);
+      await app.waitUntilSettled();
+      await inspectScene(app);
+      await resetPage(page, options.url);
+      idlePages.push(page);
+    } catch (error) {
+      await page.context().close();
+      throw error;
+    }
+  };
 }
