@@ -20,6 +20,8 @@ export const useIsScreenReaderEnabled = () =>
 export const useIsReduceMotionEnabled = () =>
   useAccessibilityValue((settings) => settings.isReduceMotionEnabled);
 
+export const useFontScale = () => useAccessibilityValue((settings) => settings.fontScale);
+
 /** True when text is so large that side-by-side content should stack. */
 export const useIsLargeText = () =>
   useAccessibilityValue((settings) => settings.fontScale >= LARGE_FONT_SCALE);

@@ -12,8 +12,8 @@ import {
 
 import { useAscentIndex } from './ascents';
 import { useLists } from './lists';
-import { useFocusedValue } from './map/useFocusedValue';
 import { usePeaksById } from './peaks';
+import { useFocusedValue } from './useFocusedValue';
 
 /** Returns the active lists, then every inactive list on which a peak has been climbed. */
 function calculateReportedProgresses(

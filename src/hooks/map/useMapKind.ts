@@ -4,7 +4,7 @@ import { chooseMapKind } from '@/domain/map/mapKind';
 
 import { useIsOnline, useIsScreenReaderEnabled } from '../device';
 import { useServices } from '../runtime';
-import { useFocusedValue } from './useFocusedValue';
+import { useFocusedValue } from '../useFocusedValue';
 
 export type MapKindState = ReturnType<typeof useMapKind>;
 

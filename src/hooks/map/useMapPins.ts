@@ -7,7 +7,7 @@ import { type PinPeriod, selectPins } from '@/domain/map/pins';
 import { useAscentIndex } from '../ascents';
 import { useLists } from '../lists';
 import { usePeaksById } from '../peaks';
-import { useFocusedValue } from './useFocusedValue';
+import { useFocusedValue } from '../useFocusedValue';
 
 type MapParams = { peakId?: string };
 

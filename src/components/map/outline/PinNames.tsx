@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import type { MapInsets, Viewport } from '@/domain/map/camera';
 import { placeLabels } from '@/domain/map/labels';
 import type { Marker } from '@/domain/map/markers';
-import { useFontScale } from '@/hooks/map/useFontScale';
+import { useFontScale } from '@/hooks/device';
 import { useFormatter } from '@/hooks/runtime';
 import { TYPOGRAPHY } from '@/theme/fonts';
 

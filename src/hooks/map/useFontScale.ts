@@ -1,8 +1,0 @@
-import { useSyncExternalStore } from 'react';
-
-import { useServices } from '../runtime';
-
-export function useFontScale(): number {
-  const { subscribe, getSettings } = useServices().accessibilityMonitor;
-  return useSyncExternalStore(subscribe, () => getSettings().fontScale);
-}
