@@ -2,10 +2,10 @@ import { advanceTime, applyChange, navigateTo, pressControl, renderApp } from '@
 
 import { screen } from '@testing-library/react-native';
 
+import { TILE_TIMEOUT_MS } from '@/domain/map/mapKind';
 import { buildActivationRecords } from '@/testing/recordBuilders';
 
 import { createFakeTileMap } from '../../../dev/tileMap.fake';
-import { TILE_TIMEOUT_MS } from './TimedTileMap';
 
 const records = buildActivationRecords('adirondack-46');
 

@@ -1,5 +1,4 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -10,11 +9,11 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { FOCUS_DELAY_MS } from '@/components/ui/Overlay';
+import { useInitialFocus } from '@/components/ui/useInitialFocus';
 import type { Pin } from '@/domain/map/pins';
 import { useIsReduceMotionEnabled } from '@/hooks/device';
 import { openPeak, useOpenLogDay } from '@/hooks/navigation';
-import { useFormatter, useServices } from '@/hooks/runtime';
+import { useFormatter } from '@/hooks/runtime';
 import { useFloatingShadow } from '@/theme/colors';
 
 const SHRINK_STYLE = { flexShrink: 1 };
@@ -27,28 +26,37 @@ interface SelectedPeakCardProps {
   onClose(): void;
 }
 
-/** The card that floats over the map for the selected pin. It takes screen reader focus. */
-export function SelectedPeakCard({
-  pin: { peak, climbedOn },
-  isRoundFiltered,
-  onClose,
-}: SelectedPeakCardProps) {
+/** Takes screen reader focus when it mounts. */
+function PeakHeading({ pin, isRoundFiltered }: Omit<SelectedPeakCardProps, 'onClose'>) {
   const { t } = useTranslation();
   const { getName, formatCalendarDate, formatHeight } = useFormatter();
-  const { accessibilityMonitor } = useServices();
+  const headingRef = useInitialFocus();
+  const { peak, climbedOn } = pin;
+  const unclimbedText = isRoundFiltered ? t('map.card.notThisRound') : t('peak.notClimbed');
+  return (
+    <View ref={headingRef} accessible role="heading" className="flex-1">
+      <AppText variant="title" numberOfLines={3}>
+        {getName(peak)}
+      </AppText>
+      <View className="flex-row flex-wrap items-baseline gap-x-3">
+        <AppText variant="small" color={climbedOn ? 'primary' : 'textMuted'} className="shrink">
+          {climbedOn
+            ? t('map.card.climbedOn', { date: formatCalendarDate(climbedOn) })
+            : unclimbedText}
+        </AppText>
+        <AppText variant="data">{formatHeight(peak.heightM)}</AppText>
+      </View>
+    </View>
+  );
+}
+
+/** The card that floats over the map for the selected pin. */
+export function SelectedPeakCard({ pin, isRoundFiltered, onClose }: SelectedPeakCardProps) {
+  const { t } = useTranslation();
   const isReduceMotionEnabled = useIsReduceMotionEnabled();
   const shadow = useFloatingShadow();
   const openLogDay = useOpenLogDay();
-  const headingRef = useRef<View>(null);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => {
-      if (headingRef.current) accessibilityMonitor.focusView(headingRef.current);
-    }, FOCUS_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [accessibilityMonitor, peak.id]);
-
-  const unclimbedText = isRoundFiltered ? t('map.card.notThisRound') : t('peak.notClimbed');
+  const { peak, climbedOn } = pin;
   return (
     <Animated.View
       style={SHRINK_STYLE}
@@ -63,23 +71,7 @@ export function SelectedPeakCard({
           <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-3 p-4 pt-3">
             <View className="flex-row items-center gap-3">
               <ClimbedMark state={climbedOn ? 'climbed' : 'unclimbed'} />
-              <View ref={headingRef} accessible role="heading" className="flex-1">
-                <AppText variant="title" numberOfLines={3}>
-                  {getName(peak)}
-                </AppText>
-                <View className="flex-row flex-wrap items-baseline gap-x-3">
-                  <AppText
-                    variant="small"
-                    color={climbedOn ? 'primary' : 'textMuted'}
-                    className="shrink"
-                  >
-                    {climbedOn
-                      ? t('map.card.climbedOn', { date: formatCalendarDate(climbedOn) })
-                      : unclimbedText}
-                  </AppText>
-                  <AppText variant="data">{formatHeight(peak.heightM)}</AppText>
-                </View>
-              </View>
+              <PeakHeading key={peak.id} pin={pin} isRoundFiltered={isRoundFiltered} />
               <View className="-me-2 self-start">
                 <IconButton variant="plain" icon={X} label={t('common.close')} onPress={onClose} />
               </View>

@@ -1,11 +1,10 @@
 import { useFocusEffect } from 'expo-router';
 import { memo, useCallback, useState } from 'react';
 
+import { TILE_TIMEOUT_MS } from '@/domain/map/mapKind';
 import { useServices } from '@/hooks/runtime';
 import type { MapSurfaceProps } from '@/services/map/tileMap';
 import { useActiveScheme } from '@/theme/colors';
-
-export const TILE_TIMEOUT_MS = 10_000;
 
 /** The platform's map. No map SDK reports failed tiles, so `onTimeout` is called when none load. */
 export const TimedTileMap = memo(function TimedTileMap({

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import type { Peak } from '../catalog/types';
 import { panCamera, type Viewport } from './camera';
 import { placeLabels } from './labels';
 import { layOutMarkers } from './markers';
@@ -17,13 +18,15 @@ import {
   viewportArbitrary,
 } from './testing/mapFixtures';
 
+const LABEL_OPTIONS = {
+  getName: (peak: Peak) => peak.defaultName,
+  fontScale: 1,
+  insets: PHONE_INSETS,
+};
+
 function labelPins(pins: Pin[], viewport: Viewport = fitViewport(pins), fontScale = 1) {
   const markers = layOutMarkers(groupPinsByRegion(pins), viewport, null);
-  return placeLabels(markers, viewport, {
-    getName: (peak) => peak.defaultName,
-    fontScale,
-    insets: PHONE_INSETS,
-  });
+  return placeLabels(markers, viewport, { ...LABEL_OPTIONS, fontScale });
 }
 
 describe('placeLabels', () => {
@@ -44,6 +47,15 @@ describe('placeLabels', () => {
       buildPin({ defaultName: 'Lower', heightM: 900 }),
     ];
     expect(labelPins(pins)).toMatchObject([{ text: 'Higher', side: 'right' }]);
+  });
+
+  it('names the selected pin before a higher peak', () => {
+    const selectedPin = buildPin({ id: 'lower', defaultName: 'Lower', lon: -5, heightM: 900 });
+    const pins = [buildPin({ id: 'higher', defaultName: 'Higher', lon: -4 }), selectedPin];
+    const viewport = fitViewport(pins);
+    const markers = layOutMarkers(groupPinsByRegion(pins), viewport, selectedPin);
+    const labels = placeLabels(markers, viewport, LABEL_OPTIONS);
+    expect(labels.map((label) => label.text)).toEqual(['Lower', 'Higher']);
   });
 
   it('turns a name inward at the edge of the screen', () => {

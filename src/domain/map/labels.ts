@@ -1,6 +1,12 @@
 import type { Peak } from '../catalog/types';
 import type { MapInsets, Viewport } from './camera';
-import { getMarkerDiameter, isOnScreen, type Marker, type PinMarker } from './markers';
+import {
+  getMarkerDiameter,
+  isOnScreen,
+  type Marker,
+  type PinMarker,
+  SELECTED_HALO_WIDTH,
+} from './markers';
 import { doBoundsIntersect, type WorldBounds } from './projection';
 
 /** A rectangle in screen pixels. */
@@ -55,7 +61,8 @@ function listCandidateLabels(marker: PinMarker, text: string, fontScale: number)
   const { key, x, y } = marker;
   const width = estimateTextWidth(text) * fontScale;
   const height = LABEL_LINE_HEIGHT * fontScale;
-  const offset = getMarkerDiameter(marker) / 2 + LABEL_GAP;
+  const haloWidth = marker.size === 'selected' ? SELECTED_HALO_WIDTH : 0;
+  const offset = getMarkerDiameter(marker) / 2 + haloWidth + LABEL_GAP;
   return [
     { key, text, side: 'right', box: createBox(x + offset, y - height / 2, width, height) },
     { key, text, side: 'left', box: createBox(x - offset - width, y - height / 2, width, height) },
@@ -71,7 +78,13 @@ function isCovered({ x, y }: Marker, index: number, markers: readonly Marker[]):
     .some((other) => Math.hypot(other.x - x, other.y - y) < getMarkerDiameter(other) / 2);
 }
 
-/** Names as many on-screen pins as fit without covering a marker or a name, highest peak first. */
+/** Orders the selected pin first, then the highest peak. */
+function compareLabelPriority(a: PinMarker, b: PinMarker): number {
+  const selectionOrder = Number(b.size === 'selected') - Number(a.size === 'selected');
+  return selectionOrder || b.pin.peak.heightM - a.pin.peak.heightM;
+}
+
+/** Names as many on-screen pins as fit without covering a marker or a name. */
 export function placeLabels(
   markers: readonly Marker[],
   viewport: Viewport,
@@ -90,7 +103,7 @@ export function placeLabels(
   const pinMarkers = screenMarkers
     .filter((marker, index) => !isCovered(marker, index, screenMarkers))
     .filter((marker) => marker.kind === 'pin')
-    .sort((a, b) => b.pin.peak.heightM - a.pin.peak.heightM);
+    .sort(compareLabelPriority);
 
   const labels: PinLabel[] = [];
   for (const marker of pinMarkers) {

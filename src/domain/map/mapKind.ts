@@ -1,3 +1,5 @@
+export const TILE_TIMEOUT_MS = 10_000;
+
 export interface MapConditions {
   /** False on Android without a Google Maps key. */
   hasTileMap: boolean;

@@ -31,6 +31,7 @@ export type Marker = PinMarker | ClusterMarker;
 
 export const MAX_PIN_COUNT = 300;
 export const CLUSTER_DIAMETER = 40;
+export const SELECTED_HALO_WIDTH = 6;
 export const MAX_TAP_DISTANCE = 32;
 
 const PIN_DIAMETERS: Record<PinSize, { climbed: number; unclimbed: number }> = {

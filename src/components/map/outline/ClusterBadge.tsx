@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
@@ -16,21 +16,15 @@ const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const COUNT_STYLE = { fontSize: 12, lineHeight: 14 };
 
 /** A count of peaks inside a ring that fills as they are climbed. A finished group has a tick. */
-export function ClusterBadge({ marker, ...viewProps }: ViewProps & { marker: ClusterMarker }) {
+export function ClusterBadge({ marker }: { marker: ClusterMarker }) {
   const palette = usePalette();
   const { localizeDigits } = useFormatter();
   const pinCount = marker.cluster.pins.length;
   const isComplete = marker.climbedCount === pinCount;
   return (
     <View
-      {...viewProps}
-      className="absolute items-center justify-center"
-      style={{
-        left: marker.x - CENTER,
-        top: marker.y - CENTER,
-        width: CLUSTER_DIAMETER,
-        height: CLUSTER_DIAMETER,
-      }}
+      className="items-center justify-center"
+      style={{ width: CLUSTER_DIAMETER, height: CLUSTER_DIAMETER }}
     >
       <View className="absolute inset-0">
         <Svg width={CLUSTER_DIAMETER} height={CLUSTER_DIAMETER}>

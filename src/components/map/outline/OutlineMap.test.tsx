@@ -14,7 +14,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import * as labelsModule from '@/domain/map/labels';
 import { buildActivationRecords, MOUNT_MARCY_ID } from '@/testing/recordBuilders';
 
-import { getPinCenter } from '../testing/mapQueries';
+import { getPin, getPinCenter } from '../testing/mapQueries';
 
 const MARCY = /^Mount Marcy/;
 const ALGONQUIN = /^Algonquin Peak/;
@@ -98,6 +98,11 @@ describe('tapping', () => {
     const { x, y } = getPinCenter(/^Whiteface Mountain/);
     await tapMap({ x: x - 20, y: y + 10 });
     expect(screen.getByRole('heading', { name: /Whiteface Mountain/ })).toBeOnTheScreen();
+  });
+
+  it('gives a small pin a target of 44 points', async () => {
+    await renderMap();
+    expect(getPin(MARCY)).toHaveStyle({ width: 44, height: 44 });
   });
 
   it('closes the card away from every pin', async () => {

@@ -11,6 +11,7 @@ import { GEOGRAPHIC_DIRECTION } from '../geographicDirection';
 import { CameraLayer } from './CameraLayer';
 import { ClusterBadge } from './ClusterBadge';
 import { Geography } from './Geography';
+import { MarkerFrame } from './MarkerFrame';
 import { PinDisc } from './PinDisc';
 import { PinNames } from './PinNames';
 import { useFocusReturn } from './useFocusReturn';
@@ -50,19 +51,20 @@ export const OutlineMap = memo(function OutlineMap(props: MapSurfaceProps & { in
         <CameraLayer viewport={viewport} liveCamera={liveCamera}>
           <Geography viewport={viewport} />
           <PinNames markers={markers} viewport={viewport} insets={insets} />
-          {markers.map((marker) =>
-            marker.kind === 'pin' ? (
-              <PinDisc
-                key={marker.key}
-                marker={marker}
-                palette={palette}
-                ref={marker.key === pinKey ? pinRef : undefined}
-                {...getAccessibilityProps(marker)}
-              />
-            ) : (
-              <ClusterBadge key={marker.key} marker={marker} {...getAccessibilityProps(marker)} />
-            ),
-          )}
+          {markers.map((marker) => (
+            <MarkerFrame
+              key={marker.key}
+              ref={marker.key === pinKey ? pinRef : undefined}
+              center={marker}
+              {...getAccessibilityProps(marker)}
+            >
+              {marker.kind === 'pin' ? (
+                <PinDisc marker={marker} palette={palette} />
+              ) : (
+                <ClusterBadge marker={marker} />
+              )}
+            </MarkerFrame>
+          ))}
         </CameraLayer>
       </View>
     </GestureDetector>

@@ -1,30 +1,24 @@
-import type { Ref } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 
-import { getMarkerDiameter, type PinMarker } from '@/domain/map/markers';
+import { getMarkerDiameter, type PinMarker, SELECTED_HALO_WIDTH } from '@/domain/map/markers';
 import type { Palette } from '@/theme/colors';
 
-interface PinDiscProps extends ViewProps {
+interface PinDiscProps {
   marker: PinMarker;
   palette: Palette;
-  ref?: Ref<View>;
 }
 
 const TICK_TRANSFORM = [{ rotate: '-45deg' }];
 
 /** A pin. Hundreds are drawn at once, so it is at most two plain views, with no hook or class. */
-export function PinDisc({ marker, palette, ...viewProps }: PinDiscProps) {
+export function PinDisc({ marker, palette }: PinDiscProps) {
   const diameter = getMarkerDiameter(marker);
   const isClimbed = marker.pin.climbedOn !== null;
   const isSelected = marker.size === 'selected';
   const tickThickness = Math.max(1.5, diameter / 12);
   return (
     <View
-      {...viewProps}
       style={{
-        position: 'absolute',
-        left: marker.x - diameter / 2,
-        top: marker.y - diameter / 2,
         width: diameter,
         height: diameter,
         alignItems: 'center',
@@ -34,7 +28,7 @@ export function PinDisc({ marker, palette, ...viewProps }: PinDiscProps) {
         borderColor: isClimbed ? palette.surface : palette.outline,
         backgroundColor: isClimbed ? palette.primary : palette.surface,
         boxShadow: isSelected
-          ? `0 0 0 6px ${palette.shadow}, 0 4px 12px ${palette.shadow}`
+          ? `0 0 0 ${SELECTED_HALO_WIDTH}px ${palette.shadow}, 0 4px 12px ${palette.shadow}`
           : undefined,
       }}
     >
