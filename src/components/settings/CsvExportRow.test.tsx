@@ -12,7 +12,7 @@ const TWO_DAY_LOG = [
     peakIds: [BEN_NEVIS_ID, BEN_LOMOND_ID],
     weatherCondition: 'snow',
     temperatureC: -3.5,
-    companions: ['Dad', '健太'],
+    companions: ['Dad', '山岳会'],
   }),
 ];
 
@@ -25,8 +25,8 @@ test('acceptance 8: the export shares a file with a header row and one row per a
   await pressControl('Export CSV');
   const expectedLines = [
     '\uFEFFdate,peak,height_m,lists,weather,temperature_c,companions,notes',
-    '2024-06-15,Ben Nevis,1344.5,Munros,snow,-3.5,Dad;健太,',
-    '2024-06-15,Ben Lomond,973.7,Munros,snow,-3.5,Dad;健太,',
+    '2024-06-15,Ben Nevis,1344.5,Munros,snow,-3.5,Dad;山岳会,',
+    '2024-06-15,Ben Lomond,973.7,Munros,snow,-3.5,Dad;山岳会,',
     `2025-08-21,Matterhorn,4478,Alpine 4000ers,,,,"'=1+1"`,
     '',
   ];

@@ -82,13 +82,13 @@ describe('the name on certificates', () => {
   }
 
   test('is saved without surrounding spaces', async () => {
-    await enterName('  Morag Reid ');
+    await enterName('  Holder Name ');
     await pressControl('Save');
-    expect(screen.getByRole('button', { name: `${NAME_LABEL}, Morag Reid` })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: `${NAME_LABEL}, Holder Name` })).toBeOnTheScreen();
   });
 
   test('is unchanged after Cancel', async () => {
-    await enterName('Morag Reid');
+    await enterName('Holder Name');
     await pressControl('Cancel');
     expect(screen.getByRole('button', { name: `${NAME_LABEL}, Not set` })).toBeOnTheScreen();
   });
@@ -101,21 +101,21 @@ describe('the name on certificates', () => {
   });
 
   test('survives a dismissal that the user does not confirm', async () => {
-    await enterName('Morag Reid');
+    await enterName('Holder Name');
     await applyChange(() =>
-      fireEvent(screen.getByDisplayValue('Morag Reid'), 'accessibilityEscape'),
+      fireEvent(screen.getByDisplayValue('Holder Name'), 'accessibilityEscape'),
     );
     await pressControl('Keep editing');
-    expect(screen.getByDisplayValue('Morag Reid')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Holder Name')).toBeOnTheScreen();
   });
 
   test('stays in the dialog with the cause when the save fails', async () => {
-    const { runtime } = await enterName('Morag Reid');
+    const { runtime } = await enterName('Holder Name');
     jest
       .spyOn(runtime.logStore, 'commitLocalChanges')
       .mockRejectedValue(new Error('database or disk is full'));
     await pressControl('Save');
     expect(screen.getByText(/your phone is out of space/)).toBeOnTheScreen();
-    expect(screen.getByDisplayValue('Morag Reid')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Holder Name')).toBeOnTheScreen();
   });
 });

@@ -2,6 +2,7 @@ import { applyChange, enterText, navigateTo, pressControl, renderApp } from '@/t
 
 import { screen, within } from '@testing-library/react-native';
 
+import { createTombstone, createUpsert } from '@/domain/records/logRecord';
 import * as statisticsModule from '@/domain/statistics';
 import { BEN_LOMOND_ID, BEN_NEVIS_ID, MATTERHORN_ID } from '@/testing/builders';
 import {
@@ -34,7 +35,7 @@ test('acceptance 2: a day with 3 peaks logged offline shows in the Journal, Stat
   await pressControl('Log a day');
   for (const peakName of peakNames) await addPeakToForm(peakName);
   await pressControl('Cloud');
-  await enterText('Add a companion', 'Dad;Morag;');
+  await enterText('Add a companion', 'Dad;Hill club;');
   await pressControl('Save day');
 
   expect(screen.getByLabelText('3 peaks')).toBeOnTheScreen();
@@ -163,17 +164,30 @@ describe('with Pro', () => {
     expect(rows[1]).toHaveAccessibleName('Munros, 0%, Round 1, 1 of 282 climbed');
   });
 
+  test('omits a deleted custom list', async () => {
+    const records = [
+      createUpsert('customList', { id: 'own-list', title: 'Favourites', peakIds: [BEN_NEVIS_ID] }),
+      ...buildActivationRecords('own-list'),
+      buildDayRecord(),
+    ];
+    const { runtime } = await renderApp({ url: '/stats', records, isPro: true });
+    expect(screen.getByRole('button', { name: /^Favourites/ })).toBeOnTheScreen();
+    const tombstone = createTombstone('customList', 'own-list');
+    await applyChange(() => runtime.logStore.commitLocalChanges([tombstone]));
+    expect(screen.queryByRole('button', { name: /^Favourites/ })).toBeNull();
+  });
+
   test('counts the peaks and ascents of a range', async () => {
     await renderApp({ url: '/stats', records: THREE_DAY_LOG, isPro: true });
     expect(screen.getByLabelText(/^Loch Lomond.*, 1 peak, 2 ascents$/)).toBeOnTheScreen();
   });
 
   test('shows companions after the fifth only in the full list', async () => {
-    const companions = ['Ada', 'Ben', 'Cat', 'Dev', 'Eve', 'Fin'];
+    const companions = ['A', 'B', 'C', 'D', 'E', 'F'].map((letter) => `Companion ${letter}`);
     await renderApp({ url: '/stats', records: [buildDayRecord({ companions })], isPro: true });
-    expect(screen.queryByLabelText('Fin, 1 day out')).toBeNull();
+    expect(screen.queryByLabelText('Companion F, 1 day out')).toBeNull();
     await pressControl('Show all (6), Days by companion');
-    expect(screen.getByLabelText('Fin, 1 day out')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Companion F, 1 day out')).toBeOnTheScreen();
   });
 
   test('says what to do when there is no list, range or companion', async () => {

@@ -11,6 +11,7 @@ import {
 import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { createTombstone, createUpsert } from '@/domain/records/logRecord';
 import { WIDGET_PUBLISH_DELAY_MS } from '@/hooks/widgets';
 import { BEN_NEVIS_ID } from '@/testing/builders';
 import { buildActivationRecords, buildDayRecord } from '@/testing/recordBuilders';
@@ -78,6 +79,19 @@ describe('widget publishing', () => {
     expect(getPublishedContent(services)?.count).toBe('0');
     await waitForPublication();
     expect(getPublishedContent(services)?.count).toBe('1');
+  });
+
+  test('shows the total peak count after the chosen list is deleted', async () => {
+    const records = [
+      createUpsert('customList', { id: 'own-list', title: 'Favourites', peakIds: [BEN_NEVIS_ID] }),
+      ...buildActivationRecords('own-list'),
+    ];
+    const { services, runtime } = await renderWidgetScreen({ records });
+    await pressControl('Favourites');
+    const tombstone = createTombstone('customList', 'own-list');
+    await applyChange(() => runtime.logStore.commitLocalChanges([tombstone]));
+    await waitForPublication();
+    expect(getPublishedContent(services)?.title).toBe('Peaks climbed');
   });
 
   test('follows the language', async () => {
