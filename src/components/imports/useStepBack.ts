@@ -1,4 +1,4 @@
-import { useBackButton } from '@/hooks/map/useBackButton';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useOverlayStore } from '@/store/overlayStore';
 
 /** Makes Android's back button call `onBack`, unless there is a sheet or a dialog for it to close. */

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Pin } from '@/domain/map/pins';
-import { useBackButton } from '@/hooks/map/useBackButton';
 import { useMapKind } from '@/hooks/map/useMapKind';
 import { useMapPins } from '@/hooks/map/useMapPins';
 import { useMapViewControls } from '@/hooks/map/useMapViewControls';
+import { useBackButton } from '@/hooks/useBackButton';
 
 import { MapAttribution } from './MapAttribution';
 import { MapControls } from './MapControls';
