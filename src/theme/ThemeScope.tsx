@@ -2,9 +2,9 @@ import './global.css';
 
 import { vars } from 'nativewind';
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 
-import { type Palette, PALETTES, useActiveScheme } from './colors';
+import { ColorSchemeContext, type Palette, PALETTES } from './colors';
 
 function createColorVariables(palette: Palette) {
   const entries = Object.entries(palette).map(([token, color]) => [`--color-${token}`, color]);
@@ -18,9 +18,12 @@ const COLOR_VARIABLES = {
 
 /** Defines the CSS variables behind every Tailwind colour class, for the system's colour scheme. */
 export function ThemeScope({ children }: PropsWithChildren) {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
-    <View style={COLOR_VARIABLES[useActiveScheme()]} className="flex-1">
-      <View className="flex-1 bg-background">{children}</View>
-    </View>
+    <ColorSchemeContext value={scheme}>
+      <View style={COLOR_VARIABLES[scheme]} className="flex-1">
+        <View className="flex-1 bg-background">{children}</View>
+      </View>
+    </ColorSchemeContext>
   );
 }

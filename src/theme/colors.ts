@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 
 import colorsJson from './colors.json';
 
@@ -8,8 +8,11 @@ export type Palette = Record<ColorToken, string>;
 
 export const PALETTES: Record<ColorScheme, Palette> = colorsJson;
 
+/** Provided by ThemeScope, so that classes and colour props change scheme in the same render. */
+export const ColorSchemeContext = createContext<ColorScheme>('light');
+
 export function useActiveScheme(): ColorScheme {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return use(ColorSchemeContext);
 }
 
 /** For props that take a colour value, such as SVG fills. Views use Tailwind classes instead. */

@@ -53,7 +53,7 @@ export function ZoomablePhoto({ uri }: { uri: string }) {
             <Image
               source={{ uri }}
               accessible
-              alt={t('photo.title')}
+              accessibilityLabel={t('photo.title')}
               contentFit="contain"
               allowDownscaling={false}
               style={FILL_STYLE}

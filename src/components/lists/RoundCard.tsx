@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { ProgressChart } from '@/components/shared/ProgressChart';
 import { AppText } from '@/components/ui/AppText';
@@ -21,20 +21,27 @@ interface RoundCardProps {
   onPress?(): void;
 }
 
-/** The progress of one round: a button on the Lists tab, and a progress bar on the list's screen. */
+/** The progress of one round: a button on the Lists tab, and the heading of the list's screen. */
 export function RoundCard({ list, round, onPress }: RoundCardProps) {
   const { t } = useTranslation();
   const { getListTitle, getListRegion, formatNumber, joinDetails, joinList } = useFormatter();
   const roundText = useRoundText();
   const isLargeText = useIsLargeText();
   const isReadOnly = !useAccess().isAllowed({ type: 'writeToList', listId: list.id });
-  const label = joinList([
+  const progressLabel = joinList([
     getListTitle(list),
     roundText.getName(round),
     roundText.getCount(round),
     roundText.getStatus(round),
-    isReadOnly ? t('lists.readOnly') : null,
   ]);
+  const progressBarProps: ViewProps = {
+    accessible: true,
+    role: 'progressbar',
+    'aria-label': progressLabel,
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    'aria-valuenow': calculatePercentComplete(round),
+  };
 
   const card = (
     <Card contourPatternIndex={list.peakIds.length}>
@@ -43,10 +50,15 @@ export function RoundCard({ list, round, onPress }: RoundCardProps) {
           <AppText variant="label" color="textMuted">
             {joinDetails([getListRegion(list), roundText.getName(round)])}
           </AppText>
-          <AppText variant="title">{getListTitle(list)}</AppText>
+          <AppText role={onPress ? undefined : 'heading'} variant="title">
+            {getListTitle(list)}
+          </AppText>
           {isReadOnly && <Badge label={t('lists.readOnly')} icon={Lock} tone="accent" />}
         </View>
-        <View className={isLargeText ? 'items-start' : 'max-w-[45%] items-end'}>
+        <View
+          {...(onPress ? {} : progressBarProps)}
+          className={isLargeText ? 'items-start' : 'max-w-[45%] items-end'}
+        >
           <AppText variant="data" color="textMuted">
             <AppText variant="number" color="primary">
               {formatNumber(round.climbedCount)}
@@ -66,23 +78,17 @@ export function RoundCard({ list, round, onPress }: RoundCardProps) {
     </Card>
   );
 
-  if (onPress) {
-    return (
-      <SpringTouchable label={label} onPress={onPress}>
-        {card}
-      </SpringTouchable>
-    );
-  }
+  if (!onPress) return card;
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={calculatePercentComplete(round)}
+    <SpringTouchable
+      label={joinList([
+        progressLabel,
+        getListRegion(list),
+        isReadOnly ? t('lists.readOnly') : null,
+      ])}
+      onPress={onPress}
     >
       {card}
-    </View>
+    </SpringTouchable>
   );
 }

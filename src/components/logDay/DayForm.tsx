@@ -15,16 +15,17 @@ import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { createDayFormSchema, type DayFormValues } from '@/domain/days/dayForm';
 import type { DayOut } from '@/domain/days/dayOut';
+import type { DayOutErrorCode } from '@/domain/days/dayOutSchema';
 import { useIsLargeText, useToday } from '@/hooks/device';
 import { useIsAddingPhoto } from '@/hooks/photos';
 import { takeRecoveredValues } from '@/store/recoveredFormStore';
 
 import { CompanionsSection } from './CompanionsSection';
+import { ConditionsSection } from './ConditionsSection';
 import { PeaksSection } from './PeaksSection';
 import { PhotoNotesSection } from './PhotoNotesSection';
 import { useDayField } from './useDayField';
 import { useDaySubmission } from './useDaySubmission';
-import { ConditionsSection } from './ConditionsSection';
 
 function DayDateField() {
   const { t } = useTranslation();
@@ -66,6 +67,9 @@ export function DayForm({ initialValues, storedDay, onAddAnother }: DayFormProps
   const isLargeText = useIsLargeText();
   const isAddingPhoto = useIsAddingPhoto();
 
+  // The footer repeats the error that disables Save, because its field can be scrolled out of view.
+  const errorCode = Object.values(errors)[0]?.message as DayOutErrorCode | undefined;
+  const fieldErrorMessage = errorCode && t(`dayErrors.${errorCode}`);
   // A form with no peak yet keeps Save enabled, so that pressing it shows what is missing.
   const isSaveDisabled = Object.keys(errors).length > 0 || isAddingPhoto;
   const submitForm = (addsAnother: boolean) =>
@@ -98,11 +102,13 @@ export function DayForm({ initialValues, storedDay, onAddAnother }: DayFormProps
       footer={
         <>
           <ErrorText message={submission.errorMessage} />
+          <ErrorText message={fieldErrorMessage} isDuplicate />
           <ButtonRow>
             {!storedDay && !isLargeText && addAnotherButton}
             <Button
               label={t('logDay.save')}
               isDisabled={isSaveDisabled}
+              hint={fieldErrorMessage}
               onPress={() => submitForm(false)}
             />
           </ButtonRow>

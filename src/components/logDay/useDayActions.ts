@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useWriteErrorHandler } from '@/components/shared/useWriteErrorHandler';
@@ -9,17 +10,19 @@ import {
   type DayChangeEffects,
   predictDayChange,
 } from '@/domain/rounds/dayChangeEffects';
-import { useAscentIndex } from '@/hooks/ascents';
+import { createAscentsQuery, useAscentIndex } from '@/hooks/ascents';
 import { useHasCertificate } from '@/hooks/certificateRecords';
 import { useDeleteDayOut, useSaveDayOut } from '@/hooks/dayOuts';
-import { useLists } from '@/hooks/lists';
-import { useFormatter } from '@/hooks/runtime';
+import { createListsQuery, useLists } from '@/hooks/lists';
+import { useFormatter, useRuntime } from '@/hooks/runtime';
 import { showSnackbar } from '@/store/snackbarStore';
 
 /** Saves and deletes days, and tells the user what that changes. The writes reject on failure. */
 export function useDayActions() {
   const { t } = useTranslation();
   const { getListTitle, joinList } = useFormatter();
+  const { database } = useRuntime().logStore;
+  const queryClient = useQueryClient();
   const lists = useLists();
   const ascents = useAscentIndex();
   const hasCertificate = useHasCertificate();
@@ -47,7 +50,12 @@ export function useDayActions() {
     },
 
     async saveDay(day: DayOut, gatedAction: GatedAction | null): Promise<DayChangeEffects> {
-      const effects = predictDayChange(lists, ascents, day.id, day);
+      // The Paywall can resume this call long after the render that created it.
+      const [currentLists, currentAscents] = await Promise.all([
+        queryClient.fetchQuery(createListsQuery(database)),
+        queryClient.fetchQuery(createAscentsQuery(database)),
+      ]);
+      const effects = predictDayChange(currentLists, currentAscents, day.id, day);
       await saveDayOut({ day, gatedAction });
       playSuccessHaptic();
       if (effects.completed.length === 0) showSnackbar({ message: describeSave(effects) });

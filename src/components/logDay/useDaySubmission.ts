@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
-import { useDescribeWriteError } from '@/components/shared/useWriteErrorHandler';
+import { useGuardedWrite } from '@/components/shared/useGuardedWrite';
 import { navigateBack } from '@/components/ui/NavigationBar';
-import { type GatedAction, ProRequiredError } from '@/domain/access';
+import type { GatedAction } from '@/domain/access';
 import type { DayOut, DayOutDetails } from '@/domain/days/dayOut';
-import { openPaywall, useAccess } from '@/hooks/access';
+import type { RoundEffect } from '@/domain/rounds/dayChangeEffects';
+import { useAccess } from '@/hooks/access';
 import { useServices } from '@/hooks/runtime';
 
 import { useDayActions } from './useDayActions';
@@ -22,35 +23,37 @@ interface DaySubmissionOptions {
   onAddAnother?(savedDay: DayOut): void;
 }
 
+/** Stacks one screen for each round in `completed`, so that closing one reveals the next. */
+function openCelebrations(
+  completed: readonly RoundEffect[],
+  { replacesForm }: { replacesForm: boolean },
+): void {
+  for (const [index, { list, after }] of [...completed].reverse().entries()) {
+    const href = {
+      pathname: '/round-complete',
+      params: { listId: list.id, roundNumber: after.number },
+    };
+    if (replacesForm && index === 0) router.replace(href);
+    else router.push(href);
+  }
+}
+
 /** The steps from a valid form to the next screen: access check, certificate warning and write. */
 export function useDaySubmission({ storedDay, allowLeaving, onAddAnother }: DaySubmissionOptions) {
   const { clock, generateId } = useServices();
   const { runWithAccess } = useAccess();
   const { findLostCertificates, saveDay, deleteDay } = useDayActions();
-  const describeWriteError = useDescribeWriteError();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { runWrite, errorMessage } = useGuardedWrite();
   const [warning, setWarning] = useState<CertificateWarning | null>(null);
-  // Stays set after a successful write, until this form unmounts, so that a second tap does nothing.
-  const hasStartedWrite = useRef(false);
-
-  async function runWrite(write: () => Promise<void>) {
-    if (hasStartedWrite.current) return;
-    hasStartedWrite.current = true;
-    setWarning(null);
-    setErrorMessage(null);
-    try {
-      await write();
-    } catch (error) {
-      hasStartedWrite.current = false;
-      if (error instanceof ProRequiredError) openPaywall(error.feature, () => void runWrite(write));
-      else setErrorMessage(describeWriteError(error));
-    }
-  }
 
   function runAfterWarning(dayId: string, replacement: DayOut | null, write: () => Promise<void>) {
+    function confirmWrite() {
+      setWarning(null);
+      void runWrite(write);
+    }
     const listTitles = findLostCertificates(dayId, replacement);
     if (listTitles === null) void runWrite(write);
-    else setWarning({ listTitles, confirmWrite: () => void runWrite(write) });
+    else setWarning({ listTitles, confirmWrite });
   }
 
   async function saveAndContinue(
@@ -58,17 +61,11 @@ export function useDaySubmission({ storedDay, allowLeaving, onAddAnother }: DayS
     gatedAction: GatedAction | null,
     addsAnother: boolean,
   ) {
-    const [completion] = (await saveDay(day, gatedAction)).completed;
-    const completionHref = completion && {
-      pathname: '/round-complete',
-      params: { listId: completion.list.id, roundNumber: completion.after.number },
-    };
+    const { completed } = await saveDay(day, gatedAction);
     allowLeaving();
-    if (addsAnother) {
-      onAddAnother?.(day);
-      if (completionHref) router.push(completionHref);
-    } else if (completionHref) router.replace(completionHref);
-    else navigateBack();
+    if (addsAnother) onAddAnother?.(day);
+    else if (completed.length === 0) navigateBack();
+    openCelebrations(completed, { replacesForm: !addsAnother });
   }
 
   function submitDetails(details: DayOutDetails, { addsAnother }: { addsAnother: boolean }) {

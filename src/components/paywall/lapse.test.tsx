@@ -187,7 +187,7 @@ describe('the cached entitlement', () => {
     services.billing.setMode('offline');
     services.clock.setNow(TEST_NOW + TWO_YEARS_MS);
     await launchApp(services);
-    expect(screen.getByRole('button', { name: /^Corbetts.*to go$/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Corbetts.*to go, Scotland$/ })).toBeOnTheScreen();
   });
 
   test('keeps Pro until an unreachable store answers', async () => {

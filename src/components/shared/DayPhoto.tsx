@@ -23,7 +23,7 @@ export function DayPhoto({ photoPath, className }: DayPhotoProps) {
       {uri ? (
         <Image
           source={{ uri }}
-          alt=""
+          accessibilityLabel=""
           recyclingKey={photoPath}
           contentFit="cover"
           style={StyleSheet.absoluteFill}

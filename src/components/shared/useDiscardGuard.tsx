@@ -1,16 +1,14 @@
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '@/components/ui/Dialog';
+import { DiscardDialog } from './DiscardDialog';
 
 /**
  * Asks before a screen with `hasChanges` is left by any route: button, swipe or Android's back.
  * Render `discardDialog`, and call `allowLeaving` before navigating away after a save.
  */
 export function useDiscardGuard(hasChanges: boolean) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -26,12 +24,7 @@ export function useDiscardGuard(hasChanges: boolean) {
       isLeavingAllowed.current = true;
     },
     discardDialog: blockedAction && (
-      <ConfirmDialog
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('discard.confirm')}
-        cancelLabel={t('discard.cancel')}
-        isDestructive
+      <DiscardDialog
         onClose={() => setBlockedAction(null)}
         onConfirm={() => {
           setBlockedAction(null);

@@ -27,6 +27,8 @@ export interface ButtonProps {
   variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
   isDisabled?: boolean;
+  /** Spoken after the label, for example the reason that the button is disabled. */
+  hint?: string;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
 }
@@ -37,6 +39,7 @@ export function Button({
   variant = 'primary',
   icon,
   isDisabled = false,
+  hint,
   isBusy = false,
 }: ButtonProps) {
   const { className, color } = isDisabled ? DISABLED_VARIANT : VARIANTS[variant];
@@ -45,6 +48,7 @@ export function Button({
       label={label}
       onPress={onPress}
       disabled={isDisabled || isBusy}
+      accessibilityHint={hint}
       aria-busy={isBusy}
       className={`min-h-button flex-row items-center justify-center gap-2 rounded-control border px-4 py-2 ${className}`}
     >

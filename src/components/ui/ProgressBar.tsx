@@ -10,7 +10,7 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.floor(fraction * 100)}
-      className="h-2 flex-row overflow-hidden rounded-full bg-surfaceMuted"
+      className="h-2.5 flex-row overflow-hidden rounded-full border border-outline bg-surface"
     >
       <View className="rounded-full bg-primary" style={{ width: `${fraction * 100}%` }} />
     </View>

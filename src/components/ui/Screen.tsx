@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GAP, GUTTER } from '@/theme/sizes';
 
+import { useRegisterFooterHeight } from './footerHeights';
+
 const FooterHeightContext = createContext(0);
 const FILL_STYLE = { flex: 1 };
 
@@ -24,7 +26,9 @@ export function Screen({
   children,
 }: PropsWithChildren<ScreenProps>) {
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredHeight, setMeasuredHeight] = useState(0);
+  const footerHeight = footer ? measuredHeight : 0;
+  useRegisterFooterHeight(footerHeight);
   return (
     <View
       className="flex-1 bg-background"
@@ -35,7 +39,7 @@ export function Screen({
     >
       <View className="w-full max-w-content flex-1 self-center">
         {header}
-        <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
+        <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
       </View>
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
@@ -45,7 +49,7 @@ export function Screen({
           >
             <View
               className="w-full max-w-content gap-2 self-center px-4 py-3"
-              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+              onLayout={(event) => setMeasuredHeight(event.nativeEvent.layout.height)}
             >
               {footer}
             </View>

@@ -1,9 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '@/theme/sizes';
+
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 // A filtered or re-sorted list must not scroll to follow the row that was on top.
 const CONTENT_POSITION = { disabled: true };
@@ -21,7 +22,7 @@ export function ScreenList<Item>({
   ...listProps
 }: ScreenListProps<Item>) {
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const listRef = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

@@ -8,26 +8,38 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsScreenReaderEnabled } from '@/hooks/device';
 import { hideSnackbar, useSnackbarStore } from '@/store/snackbarStore';
 import { useFloatingShadow } from '@/theme/colors';
+import { GAP } from '@/theme/sizes';
 
 import { AppText } from './AppText';
+import { useMaxFooterHeight } from './footerHeights';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const MESSAGE_DURATION_MS = 5000;
 const ACTION_DURATION_MS = 10_000;
-/** The distances that clear a screen's footer, and the tab bar with its floating button. */
-const FOOTER_CLEARANCE = 88;
+/** The distance that clears the tab bar and its floating button. */
 const TAB_BAR_CLEARANCE = 144;
+
+/** The distance from the bottom of the window that clears the keyboard and the screen's buttons. */
+function useBottomOffset(): number {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const footerHeight = useMaxFooterHeight();
+  const isTabScreen = useSegments()[0] === '(tabs)';
+  // A footer rises with the keyboard, while the tab bar stays behind it.
+  if (keyboardHeight > 0) return keyboardHeight + footerHeight + GAP;
+  return insets.bottom + (isTabScreen ? TAB_BAR_CLEARANCE : footerHeight + GAP);
+}
 
 /** Shows the content of the snackbar store above every screen. */
 export function Snackbar() {
   const { t } = useTranslation();
   const content = useSnackbarStore((state) => state.content);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
-  const insets = useSafeAreaInsets();
   const shadow = useFloatingShadow();
-  const isTabScreen = useSegments()[0] === '(tabs)';
+  const bottom = useBottomOffset();
 
   useAnnouncement(content?.message);
   useEffect(() => {
@@ -44,7 +56,7 @@ export function Snackbar() {
     <View
       pointerEvents="box-none"
       className="absolute inset-x-0 items-center px-4"
-      style={{ bottom: insets.bottom + (isTabScreen ? TAB_BAR_CLEARANCE : FOOTER_CLEARANCE) }}
+      style={{ bottom }}
     >
       <View
         className="w-full max-w-md flex-row items-center rounded-card bg-text ps-4"

@@ -1,11 +1,14 @@
-import { renderApp } from '@/testing/renderApp';
+import { applyChange, renderApp } from '@/testing/renderApp';
 
 import { FlashList } from '@shopify/flash-list';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { showSnackbar } from '@/store/snackbarStore';
 import { PALETTES } from '@/theme/colors';
-import { GUTTER } from '@/theme/sizes';
+import { GAP, GUTTER } from '@/theme/sizes';
+
+import { Snackbar } from './Snackbar';
 
 const KEYBOARD_HEIGHT = 300;
 
@@ -20,6 +23,16 @@ test('the last search result can scroll above the keyboard', async () => {
 
   const { contentContainerStyle } = screen.UNSAFE_getByType(FlashList).props;
   expect(contentContainerStyle.paddingBottom).toBe(KEYBOARD_HEIGHT + GUTTER);
+});
+
+test('the snackbar stays above the keyboard', async () => {
+  await renderApp({ url: '/search' });
+  await applyChange(() => showSnackbar({ message: 'Day saved' }));
+
+  const [container] = screen
+    .UNSAFE_getByType(Snackbar)
+    .findAllByProps({ pointerEvents: 'box-none' });
+  expect(container?.props.style).toEqual({ bottom: KEYBOARD_HEIGHT + GAP });
 });
 
 test('the highlight behind selected text is translucent on Android', async () => {
