@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
@@ -16,7 +16,7 @@ import { useDayField } from './useDayField';
 
 const MAX_SUGGESTION_COUNT = 4;
 
-export function CompanionsSection() {
+export const CompanionsSection = memo(function CompanionsSection() {
   const { t } = useTranslation();
   const { value, setValue, errorMessage } = useDayField('companions');
   const { chips, text } = value;
@@ -72,4 +72,4 @@ export function CompanionsSection() {
       )}
     </Section>
   );
-}
+});

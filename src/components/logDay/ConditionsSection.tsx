@@ -1,4 +1,5 @@
 import Thermometer from 'lucide-react-native/icons/thermometer';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,7 +17,7 @@ import { useDayField } from './useDayField';
 
 const MAX_TEMPERATURE_TEXT_LENGTH = 6;
 
-export function ConditionsSection() {
+export const ConditionsSection = memo(function ConditionsSection() {
   const { t } = useTranslation();
   const condition = useDayField('weatherCondition');
   const temperature = useDayField('temperatureC');
@@ -57,4 +58,4 @@ export function ConditionsSection() {
       <ErrorText message={temperature.errorMessage} />
     </Section>
   );
-}
+});

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,7 +26,7 @@ import { useDayField } from './useDayField';
 
 const MAX_SUGGESTION_COUNT = 3;
 
-export function PeaksSection() {
+export const PeaksSection = memo(function PeaksSection() {
   const { t } = useTranslation();
   const { getName } = useFormatter();
   const { value: peakIds, setValue: setPeakIds, errorMessage } = useDayField('peakIds');
@@ -99,4 +99,4 @@ export function PeaksSection() {
       )}
     </Section>
   );
-}
+});

@@ -1,5 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -38,7 +38,11 @@ function NotesField() {
   );
 }
 
-export function PhotoNotesSection({ dayId }: { dayId: string | null }) {
+export const PhotoNotesSection = memo(function PhotoNotesSection({
+  dayId,
+}: {
+  dayId: string | null;
+}) {
   const { t } = useTranslation();
   const { photoPicker } = useServices();
   const { value: photoPath, setValue: setPhotoPath } = useDayField('photoPath');
@@ -106,4 +110,4 @@ export function PhotoNotesSection({ dayId }: { dayId: string | null }) {
       )}
     </Section>
   );
-}
+});

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useFormatter } from '@/hooks/runtime';
@@ -16,7 +17,7 @@ interface IconProps {
 }
 
 /** A decorative icon. The control or text beside it carries the accessible name. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'text',
   size = 20,
@@ -30,4 +31,4 @@ export function Icon({
       <Glyph color={palette[color]} size={size} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});
