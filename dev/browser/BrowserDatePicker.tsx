@@ -1,5 +1,6 @@
 import { isCalendarDate } from '@/domain/calendarDate';
 import type { DatePickerProps } from '@/services/datePicker';
+import { PALETTES } from '@/theme/colors';
 
 export function BrowserDatePicker({ label, value, colorScheme, onChange }: DatePickerProps) {
   return (
@@ -8,7 +9,15 @@ export function BrowserDatePicker({ label, value, colorScheme, onChange }: DateP
       aria-label={label}
       defaultValue={value}
       onChange={({ target }) => isCalendarDate(target.value) && onChange(target.value)}
-      style={{ colorScheme, font: '18px system-ui', padding: 14, borderRadius: 12, border: 'none' }}
+      style={{
+        colorScheme,
+        color: PALETTES[colorScheme].text,
+        background: PALETTES[colorScheme].surface,
+        font: '18px system-ui',
+        padding: 14,
+        borderRadius: 12,
+        border: 'none',
+      }}
     />
   );
 }

@@ -1,5 +1,9 @@
 import { BEN_NEVIS_ID, MATTERHORN_ID } from '@/testing/builders';
-import { buildCompleteList, buildDayRecord } from '@/testing/recordBuilders';
+import {
+  buildActivationRecords,
+  buildCompleteList,
+  buildDayRecord,
+} from '@/testing/recordBuilders';
 
 import { matchText, type PreviewApp } from '../support/previewApp';
 import type { Scenes } from '../support/scenes';
@@ -54,7 +58,8 @@ export default {
     await app.pressControl(app.t('photo.title'));
   },
   async 'log-day-saved'(app) {
-    await openNewDay(app);
+    await app.commitRecords(buildActivationRecords('munros'));
+    await app.navigateTo(`/log-day?peakIds=${BEN_NEVIS_ID}`);
     await app.pressControl(app.t('logDay.save'));
   },
   async 'log-day-saved-another'(app) {

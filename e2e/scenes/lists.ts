@@ -73,6 +73,11 @@ export default {
     await app.page.getByRole('checkbox').nth(1).click();
     await app.page.getByRole('checkbox').nth(2).click();
   },
+  async 'list-search'(app) {
+    await openSampleList(app, 'munros');
+    await app.pressControl(app.t('common.search'));
+    await app.enterText(app.t('listDetail.search'), 'sgurr');
+  },
   async 'list-no-match'(app) {
     await openSampleList(app, 'munros');
     await app.pressControl(app.t('common.search'));

@@ -11,7 +11,7 @@ import { openPage, type PreviewOptions } from './previewPage';
 const LAUNCH_TIMEOUT_MS = 180_000;
 /** How long the page must stay unchanged after an action. */
 const ACTION_QUIET_MS = 30;
-/** The same after typing. It exceeds the debounce of a search field. */
+/** The same after typing, and before a scene is inspected. It exceeds the debounce of a search field. */
 const SETTLED_QUIET_MS = 100;
 
 export type PreviewApp = Awaited<ReturnType<typeof launchPreviewApp>>;

@@ -8,8 +8,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsCompactLayout } from '@/components/ui/useIsCompactLayout';
 import type { DayOut } from '@/domain/days/dayOut';
-import { useIsLargeText } from '@/hooks/device';
 import { openDayOut, openPhoto } from '@/hooks/navigation';
 import { usePeaksById } from '@/hooks/peaks';
 import { useFormatter } from '@/hooks/runtime';
@@ -18,7 +18,7 @@ export const JournalEntry = memo(function JournalEntry({ day }: { day: DayOut })
   const { t } = useTranslation();
   const { getName, formatCalendarDate, formatWeather, joinDetails, joinList } = useFormatter();
   const peaksById = usePeaksById();
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactLayout();
   const { photoPath } = day;
   const dateText = formatCalendarDate(day.date, 'long');
   const peakNames = joinList(
@@ -30,19 +30,19 @@ export const JournalEntry = memo(function JournalEntry({ day }: { day: DayOut })
   const detail = joinDetails([formatWeather(day), joinList(day.companions)]);
 
   return (
-    <Card className={isLargeText ? '' : 'flex-row items-start'}>
+    <Card className={isCompact ? '' : 'flex-row items-start'}>
       <Touchable
         label={joinList([dateText, peakNames, detail, day.notes])}
         onPress={() => openDayOut(day.id)}
-        className={`p-3.5 active:opacity-60 ${isLargeText ? 'gap-1' : 'flex-1 flex-row gap-3 self-stretch'}`}
+        className={`p-3.5 active:opacity-60 ${isCompact ? 'gap-1' : 'flex-1 flex-row gap-3 self-stretch'}`}
       >
-        <View className={isLargeText ? 'flex-row items-baseline gap-2' : 'min-w-9 items-center'}>
+        <View className={isCompact ? 'flex-row items-baseline gap-2' : 'min-w-9 items-center'}>
           <AppText variant="label" color="textMuted">
             {formatCalendarDate(day.date, 'month')}
           </AppText>
           <AppText variant="number">{formatCalendarDate(day.date, 'day')}</AppText>
         </View>
-        <View className={`gap-1 ${isLargeText ? '' : 'flex-1'}`}>
+        <View className={`gap-1 ${isCompact ? '' : 'flex-1'}`}>
           <AppText variant="heading">{peakNames}</AppText>
           {detail !== '' && (
             <View className="flex-row items-center gap-1.5">
@@ -65,9 +65,9 @@ export const JournalEntry = memo(function JournalEntry({ day }: { day: DayOut })
         <Touchable
           label={joinList([t('photo.view'), dateText])}
           onPress={() => openPhoto(photoPath)}
-          className={`pb-3.5 pe-3.5 active:opacity-60 ${isLargeText ? 'ps-3.5' : 'pt-3.5'}`}
+          className={`pb-3.5 pe-3.5 active:opacity-60 ${isCompact ? 'ps-3.5' : 'pt-3.5'}`}
         >
-          <DayPhoto photoPath={photoPath} className={isLargeText ? 'h-36' : 'h-16 w-16'} />
+          <DayPhoto photoPath={photoPath} className={isCompact ? 'h-36' : 'h-16 w-16'} />
         </Touchable>
       )}
     </Card>

@@ -8,8 +8,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { preventWrapping } from '@/components/ui/preventWrapping';
 import { Touchable } from '@/components/ui/Touchable';
 import type { PeakList } from '@/domain/lists/peakList';
+import { useIsLargeText } from '@/hooks/device';
 import { useListProgress } from '@/hooks/lists';
 import { openList } from '@/hooks/navigation';
 import { useFormatter } from '@/hooks/runtime';
@@ -25,10 +27,11 @@ export function CatalogCard({ list }: { list: PeakList }) {
   const { currentRound } = useListProgress(list);
   const roundText = useRoundText();
   const addList = useAddList();
+  const isLargeText = useIsLargeText();
   const title = getListTitle(list);
   const summary = joinDetails([
     getListRegion(list),
-    t('common.peakCount', { count: list.peakIds.length }),
+    preventWrapping(t('common.peakCount', { count: list.peakIds.length })),
   ]);
   const description = list.kind === 'builtin' ? t(`builtInLists.${list.id}.description`) : null;
   const progress = currentRound.climbedCount > 0 ? roundText.getCount(currentRound) : null;
@@ -39,7 +42,7 @@ export function CatalogCard({ list }: { list: PeakList }) {
         <Touchable
           label={joinList([title, summary, description, progress])}
           onPress={() => openList(list.id)}
-          className="grow basis-52 gap-1 px-4 pb-2 pt-3.5 active:opacity-70"
+          className={`gap-1 px-4 pb-2 pt-3.5 active:opacity-70 ${isLargeText ? 'w-full' : 'grow basis-44'}`}
         >
           <AppText variant="label" color="textMuted">
             {summary}

@@ -62,6 +62,14 @@ describe('peaks', () => {
     expect(listPeakNames()).toEqual(['Schiehallion']);
   });
 
+  test('shows every peak again when the search is closed', async () => {
+    await openMunros();
+    await pressControl('Search');
+    await enterText('Search this list', 'schiehal');
+    await pressControl('Close');
+    expect(listPeakNames()).toContain('Ben Nevis');
+  });
+
   test('opens Log day with the selected peaks', async () => {
     await openMunros();
     await pressControl('Select Ben Nevis');

@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import Mountain from 'lucide-react-native/icons/mountain';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
+import Search from 'lucide-react-native/icons/search';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,7 +12,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { CardSlice } from '@/components/ui/Card';
-import { EmptyView } from '@/components/ui/EmptyView';
 import { IconButton } from '@/components/ui/IconButton';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen } from '@/components/ui/Screen';
@@ -26,35 +24,13 @@ import { openLogDay } from '@/hooks/navigation';
 import { ListActions, type ListOverlay } from './ListActions';
 import { ListMemberRow } from './ListMemberRow';
 import { MemberControls } from './MemberControls';
+import { MemberFilterControl } from './MemberFilterControl';
+import { MemberSearchBar } from './MemberSearchBar';
+import { NoMembersView } from './NoMembersView';
 import { RoundCard } from './RoundCard';
 import { RoundNotice } from './RoundNotice';
 import { useAddList } from './useAddList';
-import { type MemberView, useMemberView } from './useMemberView';
-
-function NoMembersView({ view }: { view: MemberView }) {
-  const { t } = useTranslation();
-  if (view.query !== '') {
-    return (
-      <EmptyView
-        icon={SearchX}
-        title={t('peakSearch.noMatch')}
-        message={t('listDetail.noMatchHint')}
-      />
-    );
-  }
-  return (
-    <EmptyView
-      icon={Mountain}
-      title={view.filter === 'toGo' ? t('listDetail.noneToGo') : t('listDetail.noneClimbed')}
-    >
-      <Button
-        label={t('listDetail.showAll')}
-        variant="secondary"
-        onPress={() => view.setFilter('all')}
-      />
-    </EmptyView>
-  );
-}
+import { useMemberView } from './useMemberView';
 
 function ListDetail({ list }: { list: PeakList }) {
   const { t } = useTranslation();
@@ -105,30 +81,46 @@ function ListDetail({ list }: { list: PeakList }) {
     <IconButton label={t('listDetail.menu')} icon={Ellipsis} onPress={() => setOverlay('menu')} />
   );
 
+  const header = view.isSearching ? (
+    <MemberSearchBar list={list} view={view} />
+  ) : (
+    <NavigationBar
+      actions={
+        <>
+          <IconButton label={t('common.search')} icon={Search} onPress={view.startSearch} />
+          {menuButton}
+        </>
+      }
+    />
+  );
+
   return (
-    <Screen
-      header={<NavigationBar actions={menuButton} />}
-      footer={selectionFooter || activationFooter}
-    >
+    <Screen header={header} footer={selectionFooter || activationFooter}>
       <ScreenList
+        resetKey={view.isSearching ? view.query : undefined}
         data={view.peaks}
         keyExtractor={(peak) => peak.id}
         ListHeaderComponent={
           <View className="gap-2.5 pb-2.5">
-            <RoundCard list={list} round={round} />
-            <RoundNotice
-              progress={progress}
-              round={round}
-              onStartRound={() => setOverlay('startRound')}
-            />
-            <MemberControls
-              progress={progress}
-              round={round}
-              view={view}
-              onSelectRound={(number) =>
-                setPastRoundNumber(number === progress.currentRound.number ? null : number)
-              }
-            />
+            {!view.isSearching && (
+              <>
+                <RoundCard list={list} round={round} />
+                <RoundNotice
+                  progress={progress}
+                  round={round}
+                  onStartRound={() => setOverlay('startRound')}
+                />
+                <MemberControls
+                  progress={progress}
+                  round={round}
+                  view={view}
+                  onSelectRound={(number) =>
+                    setPastRoundNumber(number === progress.currentRound.number ? null : number)
+                  }
+                />
+              </>
+            )}
+            <MemberFilterControl round={round} view={view} />
             {view.peaks.length > 0 && (
               <AppText variant="small" color="textMuted" className="px-1">
                 {t('listDetail.selectHint')}

@@ -1,14 +1,11 @@
 import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/ui/Card';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { SearchField } from '@/components/ui/SearchField';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import type { ListProgress, Round } from '@/domain/rounds/rounds';
 import { useFormatter } from '@/hooks/runtime';
@@ -23,13 +20,12 @@ interface MemberControlsProps {
   view: MemberView;
 }
 
-/** The round selector, sort order, search and filter above a list's peaks. */
+/** The round selector and the sort order above a list's peaks. */
 export function MemberControls({ progress, round, onSelectRound, view }: MemberControlsProps) {
   const { t } = useTranslation();
   const { joinDetails, joinList } = useFormatter();
   const roundText = useRoundText();
   const [openSheet, setOpenSheet] = useState<'round' | 'order' | null>(null);
-  const [isSearching, setIsSearching] = useState(false);
   const orders: MemberOrder[] =
     progress.list.kind === 'custom' ? ['position', 'height', 'name'] : ['height', 'name'];
   const orderName = t(`listDetail.order.${view.order}`);
@@ -49,30 +45,7 @@ export function MemberControls({ progress, round, onSelectRound, view }: MemberC
           icon={ArrowDownWideNarrow}
           onPress={() => setOpenSheet('order')}
         />
-        {!isSearching && (
-          <Chip label={t('common.search')} icon={Search} onPress={() => setIsSearching(true)} />
-        )}
       </ChipGroup>
-      {isSearching && (
-        <SearchField label={t('listDetail.search')} autoFocus onChangeQuery={view.setQuery} />
-      )}
-      <SegmentedControl
-        label={t('listDetail.filter.label')}
-        value={view.filter}
-        onChange={view.setFilter}
-        options={[
-          { value: 'all', label: t('listDetail.filter.all', { number: round.totalCount }) },
-          {
-            value: 'climbed',
-            label: t('listDetail.filter.climbed', { number: round.climbedCount }),
-          },
-          {
-            value: 'toGo',
-            label: t('listDetail.filter.toGo', { number: round.totalCount - round.climbedCount }),
-          },
-        ]}
-      />
-
       {openSheet === 'round' && (
         <Sheet title={t('rounds.title')} onClose={closeSheet}>
           <RowCard>
@@ -80,7 +53,9 @@ export function MemberControls({ progress, round, onSelectRound, view }: MemberC
               <ChoiceRow
                 key={option.number}
                 label={joinDetails([roundText.getName(option), roundText.getStatus(option)])}
-                description={joinDetails([roundText.getCount(option), roundText.getPeriod(option)])}
+                description={[roundText.getCount(option), roundText.getPeriod(option)]
+                  .filter(Boolean)
+                  .join('\n')}
                 isSelected={option.number === round.number}
                 onPress={() => {
                   onSelectRound(option.number);

@@ -6,6 +6,7 @@ import { ProgressChart } from '@/components/shared/ProgressChart';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { preventWrapping } from '@/components/ui/preventWrapping';
 import { SpringTouchable } from '@/components/ui/SpringTouchable';
 import type { PeakList } from '@/domain/lists/peakList';
 import { calculatePercentComplete, type Round } from '@/domain/rounds/rounds';
@@ -48,7 +49,7 @@ export function RoundCard({ list, round, onPress }: RoundCardProps) {
       <View className={`gap-x-3 gap-y-1 px-4 pb-1 pt-3.5 ${isLargeText ? '' : 'flex-row'}`}>
         <View className={`items-start gap-1 ${isLargeText ? '' : 'flex-1'}`}>
           <AppText variant="label" color="textMuted">
-            {joinDetails([getListRegion(list), roundText.getName(round)])}
+            {joinDetails([getListRegion(list), preventWrapping(roundText.getName(round))])}
           </AppText>
           <AppText role={onPress ? undefined : 'heading'} variant="title">
             {getListTitle(list)}

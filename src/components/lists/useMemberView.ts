@@ -21,6 +21,7 @@ export function useMemberView(list: PeakList, round: Round) {
   const [order, setOrder] = useState<MemberOrder>(list.kind === 'custom' ? 'position' : 'height');
   const [filter, setFilter] = useState<MemberFilter>('all');
   const [query, setQuery] = useState('');
+  const [isSearching, setIsSearching] = useState(false);
 
   const sortedPeaks = useMemo(() => {
     const peaks = resolvePeaks(list.peakIds, peaksById);
@@ -37,5 +38,19 @@ export function useMemberView(list: PeakList, round: Round) {
     );
   }, [sortedPeaks, filter, query, round]);
 
-  return { peaks, order, setOrder, filter, setFilter, query, setQuery };
+  return {
+    peaks,
+    order,
+    setOrder,
+    filter,
+    setFilter,
+    query,
+    setQuery,
+    isSearching,
+    startSearch: () => setIsSearching(true),
+    endSearch() {
+      setIsSearching(false);
+      setQuery('');
+    },
+  };
 }

@@ -14,7 +14,7 @@ import { useAscentIndex } from '@/hooks/ascents';
 
 import { useDayField } from './useDayField';
 
-const MAX_SUGGESTION_COUNT = 4;
+const MAX_SUGGESTION_COUNT = 3;
 
 export const CompanionsSection = memo(function CompanionsSection() {
   const { t } = useTranslation();

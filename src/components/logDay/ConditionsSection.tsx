@@ -35,7 +35,7 @@ export const ConditionsSection = memo(function ConditionsSection() {
             onPress={() => condition.setValue(option === condition.value ? null : option)}
           />
         ))}
-        <View className="flex-row items-center gap-0.5 px-2.5">
+        <View className="flex-row items-center px-2">
           <View
             className={`absolute inset-x-0 inset-y-[3px] rounded-[19px] border bg-surface ${temperature.errorMessage ? 'border-danger' : 'border-border'}`}
           />

@@ -13,10 +13,11 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { IconButton } from '@/components/ui/IconButton';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { useIsCompactLayout } from '@/components/ui/useIsCompactLayout';
 import { createDayFormSchema, type DayFormValues } from '@/domain/days/dayForm';
 import type { DayOut } from '@/domain/days/dayOut';
 import type { DayOutErrorCode } from '@/domain/days/dayOutSchema';
-import { useIsLargeText, useToday } from '@/hooks/device';
+import { useToday } from '@/hooks/device';
 import { useIsAddingPhoto } from '@/hooks/photos';
 import { takeRecoveredValues } from '@/store/recoveredFormStore';
 
@@ -64,7 +65,7 @@ export function DayForm({ initialValues, storedDay, onAddAnother }: DayFormProps
   const { isDirty, errors } = form.formState;
   const { discardDialog, allowLeaving } = useDiscardGuard(isDirty);
   const submission = useDaySubmission({ storedDay, allowLeaving, onAddAnother });
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactLayout();
   const isAddingPhoto = useIsAddingPhoto();
 
   // The footer repeats the error that disables Save, because its field can be scrolled out of view.
@@ -104,7 +105,7 @@ export function DayForm({ initialValues, storedDay, onAddAnother }: DayFormProps
           <ErrorText message={submission.errorMessage} />
           <ErrorText message={fieldErrorMessage} isDuplicate />
           <ButtonRow>
-            {!storedDay && !isLargeText && addAnotherButton}
+            {!storedDay && !isCompact && addAnotherButton}
             <Button
               label={t('logDay.save')}
               isDisabled={isSaveDisabled}
@@ -122,7 +123,7 @@ export function DayForm({ initialValues, storedDay, onAddAnother }: DayFormProps
           <ConditionsSection />
           <CompanionsSection />
           <PhotoNotesSection dayId={storedDay?.id ?? null} />
-          {!storedDay && isLargeText && addAnotherButton}
+          {!storedDay && isCompact && addAnotherButton}
         </ScreenScroll>
       </FormProvider>
       {discardDialog}

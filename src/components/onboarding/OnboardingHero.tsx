@@ -7,25 +7,29 @@ import { Skyline } from '@/components/shared/Skyline';
 import { AppText } from '@/components/ui/AppText';
 import { CairnMark } from '@/components/ui/CairnMark';
 import { Contours } from '@/components/ui/Contours';
+import { useIsCompactLayout } from '@/components/ui/useIsCompactLayout';
 import { CATALOG_PEAKS } from '@/domain/catalog/catalog';
 import { createSkyline } from '@/domain/lists/skyline';
 import { usePalette } from '@/theme/colors';
 
-const TOP_PADDING = 56;
+const REGULAR_SIZES = { topPadding: 56, logo: 76, skyline: 112 };
+/** Leaves room for both fields above the buttons. */
+const COMPACT_SIZES = { topPadding: 12, logo: 44, skyline: 48 };
 
 export function OnboardingHero() {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const sizes = useIsCompactLayout() ? COMPACT_SIZES : REGULAR_SIZES;
   const mountains = useMemo(
     () => createSkyline(CATALOG_PEAKS.filter((peak) => peak.id.startsWith('alps-'))),
     [],
   );
   return (
-    <View className="-mx-4 bg-surface" style={{ paddingTop: insets.top + TOP_PADDING }}>
+    <View className="-mx-4 bg-surface" style={{ paddingTop: insets.top + sizes.topPadding }}>
       <Contours />
-      <View className="items-center px-4 pb-6">
-        <CairnMark size={76} />
+      <View className="items-center px-4 pb-3">
+        <CairnMark size={sizes.logo} />
         <AppText role="heading" variant="display" align="center" className="pt-2">
           {t('common.appName')}
         </AppText>
@@ -33,7 +37,7 @@ export function OnboardingHero() {
           {t('onboarding.tagline')}
         </AppText>
       </View>
-      <View aria-hidden className="h-28">
+      <View aria-hidden style={{ height: sizes.skyline }}>
         <Skyline
           mountains={mountains}
           bodyColor={palette.chartFilled}

@@ -7,12 +7,14 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import type { Peak } from '@/domain/catalog/types';
 import { useAscentIndex } from '@/hooks/ascents';
+import { useIsLargeText } from '@/hooks/device';
 import { useFormatter } from '@/hooks/runtime';
 
 export function PeakHero({ peak }: { peak: Peak }) {
   const { t } = useTranslation();
   const { getName, getRangeName, formatHeight, formatCoordinates } = useFormatter();
   const ascentCount = useAscentIndex().daysByPeakId.get(peak.id)?.length ?? 0;
+  const isLargeText = useIsLargeText();
   const subtitle = peak.isCustom ? t('peak.custom') : getRangeName(peak);
   return (
     <Card contourPatternIndex={Math.round(peak.heightM)} className="gap-4 p-4">
@@ -33,7 +35,9 @@ export function PeakHero({ peak }: { peak: Peak }) {
         </AppText>
         {subtitle !== null && <AppText color="textMuted">{subtitle}</AppText>}
       </View>
-      <View className="flex-row flex-wrap items-end justify-between gap-x-4 gap-y-2">
+      <View
+        className={`gap-x-4 gap-y-2 ${isLargeText ? '' : 'flex-row flex-wrap items-end justify-between'}`}
+      >
         <View accessible>
           <AppText variant="label" color="textMuted">
             {t('peak.height')}
@@ -42,7 +46,13 @@ export function PeakHero({ peak }: { peak: Peak }) {
         </View>
         <View accessible>
           {formatCoordinates(peak).map((coordinate) => (
-            <AppText key={coordinate} variant="data" color="textMuted" align="end" selectable>
+            <AppText
+              key={coordinate}
+              variant="data"
+              color="textMuted"
+              align={isLargeText ? 'start' : 'end'}
+              selectable
+            >
               {coordinate}
             </AppText>
           ))}

@@ -20,6 +20,14 @@ const FILL_DELAY_MS = 300;
 const FILL_DURATION_MS = 700;
 const FILL_STYLE = { position: 'absolute', top: 0, bottom: 0, overflow: 'hidden' } as const;
 
+const MIN_VISIBLE_FRACTION = 0.03;
+
+/** Keeps the first peak and the last of a long list from vanishing in the card's rounded corners. */
+function calculateDrawnFraction(fraction: number): number {
+  if (fraction === 0 || fraction === 1) return fraction;
+  return Math.min(Math.max(fraction, MIN_VISIBLE_FRACTION), 1 - MIN_VISIBLE_FRACTION);
+}
+
 interface ProgressChartProps {
   peakIds: readonly string[];
   /** From 0 to 1. */
@@ -37,16 +45,17 @@ export function ProgressChart({ peakIds, fraction, height = 84 }: ProgressChartP
     [peakIds, peaksById],
   );
   const [width, setWidth] = useState(0);
-  const filledFraction = useSharedValue(fraction);
+  const drawnFraction = calculateDrawnFraction(fraction);
+  const filledFraction = useSharedValue(drawnFraction);
   const fillStyle = useAnimatedStyle(() => ({ width: `${filledFraction.get() * 100}%` }));
 
   useEffect(() => {
     filledFraction.set(
       isReduceMotionEnabled
-        ? fraction
-        : withDelay(FILL_DELAY_MS, withTiming(fraction, { duration: FILL_DURATION_MS })),
+        ? drawnFraction
+        : withDelay(FILL_DELAY_MS, withTiming(drawnFraction, { duration: FILL_DURATION_MS })),
     );
-  }, [filledFraction, fraction, isReduceMotionEnabled]);
+  }, [filledFraction, drawnFraction, isReduceMotionEnabled]);
 
   return (
     <View aria-hidden onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>

@@ -9,11 +9,11 @@ import { SpringTouchable } from './SpringTouchable';
 
 const VARIANTS = {
   primary: { className: 'border-primary bg-primary', color: 'onPrimary' },
-  secondary: { className: 'border-outline', color: 'text' },
+  secondary: { className: 'border-outline bg-surface', color: 'text' },
   dashed: { className: 'border-dashed border-outline', color: 'text' },
   plain: { className: 'border-transparent', color: 'textMuted' },
   link: { className: 'border-transparent', color: 'primary' },
-  danger: { className: 'border-transparent bg-dangerSubtle', color: 'danger' },
+  danger: { className: 'border-danger bg-dangerSubtle', color: 'danger' },
 } satisfies Record<string, { className: string; color: ColorToken }>;
 
 const DISABLED_VARIANT = {

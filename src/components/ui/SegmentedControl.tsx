@@ -34,7 +34,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             className="min-h-target max-w-full grow p-[3px] active:opacity-70"
           >
-            <View className={`grow justify-center rounded-[9px] border px-3 ${stateClasses}`}>
+            <View className={`grow justify-center rounded-[9px] border px-1.5 ${stateClasses}`}>
               <AppText variant="control" color={isSelected ? 'text' : 'textMuted'} align="center">
                 {option.label}
               </AppText>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsScreenReaderEnabled } from '@/hooks/device';
+import { useIsLargeText, useIsScreenReaderEnabled } from '@/hooks/device';
 import { hideSnackbar, useSnackbarStore } from '@/store/snackbarStore';
 import { useFloatingShadow } from '@/theme/colors';
 import { GAP } from '@/theme/sizes';
@@ -38,6 +38,7 @@ export function Snackbar() {
   const { t } = useTranslation();
   const content = useSnackbarStore((state) => state.content);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const isLargeText = useIsLargeText();
   const shadow = useFloatingShadow();
   const bottom = useBottomOffset();
 
@@ -59,10 +60,14 @@ export function Snackbar() {
       style={{ bottom }}
     >
       <View
-        className="w-full max-w-md flex-row items-center rounded-card bg-text ps-4"
+        className="w-full max-w-md flex-row flex-wrap items-center justify-end rounded-card bg-text ps-4"
         style={shadow}
       >
-        <AppText variant="control" color="background" className="flex-1 py-3.5">
+        <AppText
+          variant="control"
+          color="background"
+          className={action && isLargeText ? 'w-full pe-4 pt-3.5' : 'flex-1 py-3.5'}
+        >
           {message}
         </AppText>
         {action && (
@@ -72,7 +77,7 @@ export function Snackbar() {
               hideSnackbar();
               action.onPress();
             }}
-            className="min-h-target min-w-target justify-center px-2 active:opacity-70"
+            className="min-h-target min-w-target justify-center px-2 py-2 active:opacity-70"
           >
             <AppText variant="heading" color="background" className="underline">
               {action.label}
