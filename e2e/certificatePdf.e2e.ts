@@ -15,13 +15,13 @@ const OUTPUT_DIRECTORY = join(__dirname, '../output/certificates');
 const LONG_TITLE =
   'Every summit that we could see from the kitchen window of the old hut at Zermatt';
 const HOLDER_NAMES = {
-  latin: 'Morag Sinclair',
-  markup: '<b>& "O’Neill" </p><script>',
-  long: 'Maximiliane Wilhelmina Featherstonehaugh-Cholmondeley of Achnashellach and Skye',
+  latin: 'Holder Name',
+  markup: '<b>& "Holder’s Name" </p><script>',
+  long: 'Very Long Holder Name with a Double-Barrelled Surname and Middle Names Included',
   unbroken: 'W'.repeat(MAX_HOLDER_NAME_LENGTH),
-  japanese: '深田久弥'.repeat(MAX_HOLDER_NAME_LENGTH / 4),
-  arabic: 'عبد الرحمن بن محمد (الثاني)',
-  hindi: 'बछेंद्री पाल',
+  japanese: '名前見本'.repeat(MAX_HOLDER_NAME_LENGTH / 4),
+  arabic: 'اسم حامل الشهادة (مثال)',
+  hindi: 'प्रमाणपत्र धारक',
 };
 
 async function openCertificate(app: PreviewApp, title: string): Promise<void> {

@@ -3,7 +3,7 @@ import { buildAlmostCompleteList, MOUNT_MARCY_ID } from '@/testing/recordBuilder
 import type { PreviewApp } from './support/previewApp';
 import { testJourney } from './support/testBrowser';
 
-const HOLDER_NAME = 'Morag Sinclair';
+const HOLDER_NAME = 'Holder Name';
 const BUY_ANNUAL = 'Subscribe for $19.99 a year';
 
 const waitForHeading = (app: PreviewApp, name: string) =>
@@ -25,7 +25,7 @@ testJourney('a free user buys Pro, earns a certificate and keeps it after a laps
   await reachFreeLimit(app);
   await app.pressControl(BUY_ANNUAL);
   await app.pressControl('Done');
-  await app.findControl(/^Alpine 4000ers.*82 to go$/).waitFor();
+  await app.findControl(/^Alpine 4000ers.*82 to go, Alps$/).waitFor();
 
   await app.navigateTo(`/peaks/${MOUNT_MARCY_ID}`);
   await app.pressControl('Log a day here');

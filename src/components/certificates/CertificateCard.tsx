@@ -20,6 +20,7 @@ import { createCertificateHref } from './roundRoute';
 import { useCompletionDetails } from './useCompletionDetails';
 
 const THUMBNAIL_WIDTH = 80;
+const MAX_TITLE_LINE_COUNT = 3;
 
 export function CertificateCard({ completedRound }: { completedRound: CompletedRound }) {
   const { t } = useTranslation();
@@ -46,7 +47,9 @@ export function CertificateCard({ completedRound }: { completedRound: CompletedR
           <AppText variant="label" color="accent">
             {roundName}
           </AppText>
-          <AppText variant="title">{listTitle}</AppText>
+          <AppText variant="title" numberOfLines={isLargeText ? undefined : MAX_TITLE_LINE_COUNT}>
+            {listTitle}
+          </AppText>
           <AppText variant="caption" color="textMuted">
             {date}
           </AppText>

@@ -23,7 +23,7 @@ describe('content', () => {
   test('has its whole text as the text alternative', async () => {
     await renderCertificateApp({ url });
     const expectedLabel =
-      'Certificate of completion, Adirondack 46, Awarded to, Morag Sinclair, ' +
+      'Certificate of completion, Adirondack 46, Awarded to, Holder Name, ' +
       'for standing on all 46 summits, Round 1 · 1 Jul 2020 – 15 Jun 2024, ' +
       '2 days out · Last peak: Mount Marcy';
     expect(queryCertificate(expectedLabel)).toBeOnTheScreen();
@@ -42,7 +42,13 @@ describe('content', () => {
 
   test('does not scale its text with the system text size', async () => {
     await renderCertificateApp({ url });
-    expect(screen.getByText('Morag Sinclair')).toHaveProp('allowFontScaling', false);
+    expect(screen.getByText('Holder Name')).toHaveProp('allowFontScaling', false);
+  });
+
+  test('is repeated in scalable text at a large text size', async () => {
+    const { services } = await renderCertificateApp({ url });
+    await applyChange(() => services.accessibilityMonitor.setSettings({ fontScale: 2 }));
+    expect(screen.getAllByText('Holder Name', { includeHiddenElements: true })).toHaveLength(2);
   });
 });
 
@@ -78,9 +84,9 @@ describe('access', () => {
 describe('name', () => {
   test('asks for a missing name, and saves it as the holder name too', async () => {
     const { readProfile } = await renderCertificateApp({ url, holderName: '' });
-    await saveName(' Iain Reid ');
-    expect(queryCertificate(/Awarded to, Iain Reid,/)).toBeOnTheScreen();
-    expect(await readProfile()).toMatchObject({ holderName: 'Iain Reid' });
+    await saveName(' Entered Name ');
+    expect(queryCertificate(/Awarded to, Entered Name,/)).toBeOnTheScreen();
+    expect(await readProfile()).toMatchObject({ holderName: 'Entered Name' });
   });
 
   test('offers to add the name in place of sharing when the question is dismissed', async () => {
@@ -93,24 +99,24 @@ describe('name', () => {
   test('corrects the name on this certificate only', async () => {
     const { readProfile } = await renderCertificateApp({ url });
     await pressControl('Edit name');
-    await saveName('Morag Reid');
-    expect(queryCertificate(/Morag Reid/)).toBeOnTheScreen();
-    expect(await readProfile()).toMatchObject({ holderName: 'Morag Sinclair' });
+    await saveName('Corrected Name');
+    expect(queryCertificate(/Corrected Name/)).toBeOnTheScreen();
+    expect(await readProfile()).toMatchObject({ holderName: 'Holder Name' });
   });
 
   test('keeps its name when the holder name changes', async () => {
     const { logStore } = await renderCertificateApp({ url });
-    await applyChange(() => logStore.commitLocalChanges([buildProfileRecord('Iain Reid')]));
-    expect(queryCertificate(/Morag Sinclair/)).toBeOnTheScreen();
+    await applyChange(() => logStore.commitLocalChanges([buildProfileRecord('Entered Name')]));
+    expect(queryCertificate(/Holder Name/)).toBeOnTheScreen();
   });
 
   test('keeps the typed name and names the cause when the disk is full', async () => {
     const { logStore } = await renderCertificateApp({ url });
     jest.spyOn(logStore, 'commitLocalChanges').mockRejectedValue(new Error('SQLITE_FULL'));
     await pressControl('Edit name');
-    await saveName('Morag Reid');
+    await saveName('Corrected Name');
     expect(screen.getByText(/your phone is out of space/)).toBeOnTheScreen();
-    expect(screen.getByDisplayValue('Morag Reid')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Corrected Name')).toBeOnTheScreen();
   });
 });
 

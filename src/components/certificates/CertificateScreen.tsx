@@ -13,9 +13,11 @@ import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen } from '@/components/ui/Screen';
 import type { CompletedRound } from '@/domain/certificates/completedRounds';
 import { useCertificate, useRenameCertificate } from '@/hooks/certificates';
+import { useIsLargeText } from '@/hooks/device';
 import { useFloatingShadow } from '@/theme/colors';
 import { GUTTER, MAX_CONTENT_WIDTH } from '@/theme/sizes';
 
+import { CertificateTranscript } from './CertificateTranscript';
 import { CertificateView } from './CertificateView';
 import { ExportControls } from './ExportControls';
 import { IncompleteRoundScreen } from './IncompleteRoundScreen';
@@ -42,6 +44,7 @@ function CompletedRoundCertificate({ completedRound }: { completedRound: Complet
   const page = useCertificatePage(completedRound, holderName);
   const { mutateAsync: renameCertificate } = useRenameCertificate(completedRound);
   const width = useCertificateWidth();
+  const isLargeText = useIsLargeText();
   const shadow = useFloatingShadow();
   // A purchase unlocks the certificate while the Paywall still covers this screen.
   const isFocused = useIsFocused();
@@ -86,6 +89,7 @@ function CompletedRoundCertificate({ completedRound }: { completedRound: Complet
         <View style={shadow}>
           <CertificateView ref={viewRef} page={page} width={width} />
         </View>
+        {isLargeText && hasName && <CertificateTranscript lines={page.lines} />}
       </ScrollView>
       {isNameDialogOpen && isFocused && (
         <HolderNameDialog initialName={holderName} onSave={saveName} onClose={closeNameDialog} />

@@ -2,7 +2,7 @@ import { applyChange, navigateTo, pressControl } from '@/testing/renderApp';
 
 import { screen } from '@testing-library/react-native';
 
-import { createUpsert } from '@/domain/records/logRecord';
+import { createTombstone, createUpsert } from '@/domain/records/logRecord';
 import { buildRoundStart } from '@/testing/builders';
 import {
   buildAlmostCompleteList,
@@ -13,7 +13,7 @@ import {
 
 import { queryCertificate, renderCertificateApp } from './testing/certificateApp';
 
-const CARD_LABEL = 'Round 1, Adirondack 46, 15 Jun 2024, Morag Sinclair';
+const CARD_LABEL = 'Round 1, Adirondack 46, 15 Jun 2024, Holder Name';
 const LOCKED_CARD_LABEL = 'Round 1, Adirondack 46, 15 Jun 2024, Pro';
 const url = '/certificates';
 
@@ -46,7 +46,7 @@ test('issues nothing to a free user, and shows the round as locked', async () =>
 test('issues a certificate for a round completed before the upgrade', async () => {
   const { services, readCertificates } = await renderCertificateApp({ isPro: false });
   await applyChange(() => services.billing.grantProduct('annual'));
-  expect(await readCertificates()).toMatchObject([{ holderName: 'Morag Sinclair' }]);
+  expect(await readCertificates()).toMatchObject([{ holderName: 'Holder Name' }]);
 });
 
 test('issues a certificate for a round completed by an import', async () => {
@@ -73,7 +73,28 @@ test('keeps an existing certificate viewable after a lapse', async () => {
   const { services } = await renderCertificateApp({ url });
   await applyChange(() => services.billing.expireEntitlement());
   await pressControl(CARD_LABEL);
-  expect(queryCertificate(/Morag Sinclair/)).toBeOnTheScreen();
+  expect(queryCertificate(/Holder Name/)).toBeOnTheScreen();
+});
+
+describe('the certificate of a deleted list', () => {
+  async function deleteCompleteList() {
+    const list = createUpsert('customList', { id: 'own', title: 'Own', peakIds: [MOUNT_MARCY_ID] });
+    const records = [list, buildDayRecord({ peakIds: [MOUNT_MARCY_ID] })];
+    const { logStore, readCertificates } = await renderCertificateApp({ url, records });
+    expect(await readCertificates()).toHaveLength(1);
+    await applyChange(() => logStore.commitLocalChanges([createTombstone('customList', 'own')]));
+  }
+
+  test('is not listed', async () => {
+    await deleteCompleteList();
+    expect(screen.getByText('No certificates yet')).toBeOnTheScreen();
+  });
+
+  test('does not open from a link', async () => {
+    await deleteCompleteList();
+    await navigateTo('/certificate?listId=own&roundNumber=1');
+    expect(screen.getByText('Nothing here')).toBeOnTheScreen();
+  });
 });
 
 test('acceptance 6: warns before deleting the day that completed the round', async () => {

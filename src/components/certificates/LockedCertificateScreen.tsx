@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -12,17 +12,20 @@ import { openPaywall } from '@/hooks/access';
 import { CertificateThumbnail } from './CertificateThumbnail';
 import { useCompletionDetails } from './useCompletionDetails';
 
-const THUMBNAIL_WIDTH = 200;
+/** The thumbnail's width as a fraction of the window's height, so that it fits under the text. */
+const THUMBNAIL_WINDOW_FRACTION = 0.29;
 
 export function LockedCertificateScreen({ completedRound }: { completedRound: CompletedRound }) {
   const { t } = useTranslation();
   const { mountains, listTitle } = useCompletionDetails(completedRound);
+  const thumbnailWidth = useWindowDimensions().height * THUMBNAIL_WINDOW_FRACTION;
   return (
     <Screen
       header={<NavigationBar title={t('certificates.view')} />}
       footer={
         <Button
           label={t('completion.unlockCertificate')}
+          icon={Lock}
           onPress={() => openPaywall('certificates')}
         />
       }
@@ -38,7 +41,7 @@ export function LockedCertificateScreen({ completedRound }: { completedRound: Co
           <AppText color="textMuted" align="center" className="pb-5">
             {t('certificates.locked')}
           </AppText>
-          <CertificateThumbnail mountains={mountains} icon={Lock} width={THUMBNAIL_WIDTH} />
+          <CertificateThumbnail mountains={mountains} icon={Lock} width={thumbnailWidth} />
         </View>
       </ScreenScroll>
     </Screen>

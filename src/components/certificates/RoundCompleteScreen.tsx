@@ -20,6 +20,7 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { CompletedRound } from '@/domain/certificates/completedRounds';
 import { useCertificate } from '@/hooks/certificates';
 import { useFormatter } from '@/hooks/runtime';
+import { MAX_CONTENT_WIDTH } from '@/theme/sizes';
 
 import { IncompleteRoundScreen } from './IncompleteRoundScreen';
 import { createCertificateHref, useRouteRound } from './roundRoute';
@@ -33,7 +34,9 @@ function Celebration({ completedRound }: { completedRound: CompletedRound }) {
   const { t } = useTranslation();
   const { joinDetails, joinList } = useFormatter();
   const insets = useSafeAreaInsets();
-  const windowHeight = useWindowDimensions().height;
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
+  // In a window wider than the content column, the scene cannot reach the edges and is a card.
+  const isFullBleed = windowWidth <= MAX_CONTENT_WIDTH;
   const { isLocked, runUnlocked } = useCertificate(completedRound);
   const { mountains, listTitle, period, daysOut, lastPeak } = useCompletionDetails(completedRound);
   const { round } = completedRound;
@@ -49,7 +52,7 @@ function Celebration({ completedRound }: { completedRound: CompletedRound }) {
 
   return (
     <Screen
-      isFullBleed
+      isFullBleed={isFullBleed}
       footer={
         <>
           <Button
@@ -62,7 +65,10 @@ function Celebration({ completedRound }: { completedRound: CompletedRound }) {
       }
     >
       <ScreenScroll>
-        <View className="-mx-4 bg-surface" style={{ paddingTop: insets.top + TOP_PADDING }}>
+        <View
+          className={`overflow-hidden bg-surface ${isFullBleed ? '-mx-4' : 'mt-4 rounded-card border border-border'}`}
+          style={{ paddingTop: TOP_PADDING + (isFullBleed ? insets.top : 0) }}
+        >
           <Contours />
           <Sunrise mountains={mountains} height={windowHeight * SUNRISE_WINDOW_FRACTION} />
         </View>

@@ -28,11 +28,16 @@ test('escapes the holder name', async () => {
 });
 
 test('escapes the title', async () => {
-  expect(await createHtml('Morag', { title: '</title><b>' })).not.toContain('<b>');
+  expect(await createHtml('Holder Name', { title: '</title><b>' })).not.toContain('<b>');
+});
+
+test('uses no container or viewport unit, which some WebViews lack or misprint', async () => {
+  const html = await createHtml('Holder Name');
+  expect(html).not.toMatch(/\d(cq\w+|vw|vh)\b/);
 });
 
 test('embeds each font that the text uses, once', async () => {
-  const fontFaces = (await createHtml('Morag')).matchAll(/font-family: (\w+);.*base64,/g);
+  const fontFaces = (await createHtml('Holder Name')).matchAll(/font-family: (\w+);.*base64,/g);
   expect(Array.from(fontFaces, ([, family]) => family)).toEqual([
     'Fraunces_400Regular',
     'Fraunces_600SemiBold',
@@ -41,11 +46,11 @@ test('embeds each font that the text uses, once', async () => {
 });
 
 test('sets a name in another script in the system font at the same weight', async () => {
-  expect(await createHtml('深田久弥')).toMatch(/style="font-weight:600;[^"]*">深田久弥/);
+  expect(await createHtml('名前見本')).toMatch(/style="font-weight:600;[^"]*">名前見本/);
 });
 
 test('declares the language and direction of a right-to-left interface', async () => {
-  expect(await createHtml('Morag', { languageTag: 'ar', direction: 'rtl' })).toContain(
+  expect(await createHtml('Holder Name', { languageTag: 'ar', direction: 'rtl' })).toContain(
     '<html lang="ar" dir="rtl">',
   );
 });

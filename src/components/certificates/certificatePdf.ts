@@ -12,14 +12,10 @@ import {
 
 /** Content as tall as the paper can round up into a blank second page. */
 const CONTENT_HEIGHT = PAGE_SIZE.height - 4;
+const TEXT_AREA_X = (PAGE_SIZE.width - TEXT_AREA.width) / 2;
 
 function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
-
-/** Lengths are relative to the page's width, because each platform prints a CSS pixel differently. */
-function toCssLength(points: number): string {
-  return `${((points * 100) / PAGE_SIZE.width).toFixed(3)}cqw`;
 }
 
 function createLineHtml({
@@ -33,10 +29,10 @@ function createLineHtml({
   const font = getFontStyle(variant, text);
   const declarations = [
     font.fontFamily ? `font-family:${font.fontFamily},serif` : `font-weight:${font.fontWeight}`,
-    `font-size:${toCssLength(fontSize)}`,
-    `letter-spacing:${toCssLength(font.letterSpacing ?? 0)}`,
+    `font-size:${fontSize}px`,
+    `letter-spacing:${font.letterSpacing ?? 0}px`,
     `text-transform:${font.textTransform ?? 'none'}`,
-    `margin:${toCssLength(marginTop)} 0 0`,
+    `margin:${marginTop}px 0 0`,
     `color:${PAGE_PALETTE[color]}`,
   ];
   // The user's own words can run against the direction of the interface language.
@@ -55,7 +51,11 @@ async function createFontFaces(lines: readonly CertificateLine[], exporter: Cert
   return (await Promise.all(fontFaces)).join('\n');
 }
 
-/** Returns `page` as one A4 page of HTML that loads no other file. */
+/**
+ * Returns `page` as one A4 page of HTML that loads no other file. Each platform prints a CSS pixel
+ * at its own size, so an SVG viewBox scales the page to the paper. WebKit does not apply that scale
+ * to a positioned or transformed element, so the text must use neither.
+ */
 export async function createCertificatePdf(
   { title, languageTag, direction, artworkSvg, lines }: CertificatePage,
   exporter: CertificateExporter,
@@ -70,18 +70,22 @@ export async function createCertificatePdf(
 ${await createFontFaces(lines, exporter)}
 @page { margin: 0; }
 html { background: ${PAGE_PALETTE.surface}; -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-body { margin: 0; container-type: inline-size; font-family: system-ui, sans-serif; }
-main { position: relative; height: ${toCssLength(CONTENT_HEIGHT)}; overflow: hidden; }
-svg { display: block; width: 100%; height: 100%; }
+body { margin: 0; font-family: system-ui, sans-serif; }
+body > svg { display: block; width: 100%; }
 section {
-  position: absolute; top: ${toCssLength(TEXT_AREA.top)}; left: 0; right: 0; margin: 0 auto;
-  width: ${toCssLength(TEXT_AREA.width)}; height: ${toCssLength(TEXT_AREA.height)};
-  display: flex; flex-direction: column; justify-content: center;
-  text-align: center; line-height: ${LINE_HEIGHT_RATIO}; overflow-wrap: anywhere;
+  height: ${TEXT_AREA.height}px; display: flex; flex-direction: column; justify-content: center;
+  text-align: center; line-height: ${LINE_HEIGHT_RATIO}; overflow-wrap: break-word;
 }
 </style>
 </head>
-<body><main>${artworkSvg}<section>${lines.map(createLineHtml).join('')}</section></main></body>
+<body>
+<svg viewBox="0 0 ${PAGE_SIZE.width} ${CONTENT_HEIGHT}">
+<svg width="${PAGE_SIZE.width}" height="${PAGE_SIZE.height}">${artworkSvg}</svg>
+<foreignObject x="${TEXT_AREA_X}" y="${TEXT_AREA.top}" width="${TEXT_AREA.width}" height="${TEXT_AREA.height}">
+<section>${lines.map(createLineHtml).join('')}</section>
+</foreignObject>
+</svg>
+</body>
 </html>`;
   return { html, pageSize: PAGE_SIZE };
 }

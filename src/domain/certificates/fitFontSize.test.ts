@@ -2,7 +2,7 @@ import { fitFontSize } from './fitFontSize';
 
 const BOX = { maxFontSize: 52, width: 475, height: 72 };
 
-test.each(['', 'Morag Sinclair', '深田久弥'])('keeps the full size for "%s"', (text) => {
+test.each(['', 'Holder Name', '名前見本'])('keeps the full size for "%s"', (text) => {
   expect(fitFontSize(text, BOX)).toBe(BOX.maxFontSize);
 });
 

@@ -36,13 +36,13 @@ function issueCertificates(holderName: string, certificates: Certificate[] = [])
 }
 
 test('issues a certificate in the holder name, dated today', () => {
-  expect(issueCertificates('Morag')).toMatchObject([
-    { value: { id: 'test-list:1', holderName: 'Morag', issuedOn: TEST_TODAY } },
+  expect(issueCertificates('Holder Name')).toMatchObject([
+    { value: { id: 'test-list:1', holderName: 'Holder Name', issuedOn: TEST_TODAY } },
   ]);
 });
 
 test('leaves a named certificate alone when the holder name changes', () => {
-  expect(issueCertificates('Iain', [buildCertificate('Morag')])).toEqual([]);
+  expect(issueCertificates('Other Name', [buildCertificate('Holder Name')])).toEqual([]);
 });
 
 test('does not issue a nameless certificate twice', () => {
@@ -50,28 +50,28 @@ test('does not issue a nameless certificate twice', () => {
 });
 
 test('adds the holder name to a nameless certificate and keeps its issue date', () => {
-  expect(issueCertificates('Morag', [buildCertificate('')])).toMatchObject([
-    { value: buildCertificate('Morag') },
+  expect(issueCertificates('Holder Name', [buildCertificate('')])).toMatchObject([
+    { value: buildCertificate('Holder Name') },
   ]);
 });
 
 test.each([
-  ['named', 'Morag', ''],
-  ['nameless', '', 'Morag'],
+  ['named', 'Holder Name', ''],
+  ['nameless', '', 'Holder Name'],
 ])('keeps the name when the %s issue is stored first', async (_, localName, pulledName) => {
   const logStore = await openTestLogStore();
   await logStore.commitLocalChanges(issueCertificates(localName));
   await logStore.commitPulledRecords(issueCertificates(pulledName), async () => {});
   expect(await listRecordValues(logStore.database, 'certificate')).toMatchObject([
-    { holderName: 'Morag' },
+    { holderName: 'Holder Name' },
   ]);
 });
 
 test('keeps a corrected name when a partly restored device issues the certificate again', async () => {
   const logStore = await openTestLogStore();
-  await logStore.commitLocalChanges([createUpsert('certificate', buildCertificate('Morag'))]);
+  await logStore.commitLocalChanges([createUpsert('certificate', buildCertificate('Holder Name'))]);
   await logStore.commitPulledRecords(issueCertificates('Moarg'), async () => {});
   expect(await listRecordValues(logStore.database, 'certificate')).toMatchObject([
-    { holderName: 'Morag' },
+    { holderName: 'Holder Name' },
   ]);
 });

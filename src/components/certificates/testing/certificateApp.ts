@@ -13,7 +13,7 @@ export const buildProfileRecord = (holderName: string) =>
 
 /** Renders the app on Pro, with a holder name and the Adirondack 46 complete, unless overridden. */
 export async function renderCertificateApp({
-  holderName = 'Morag Sinclair',
+  holderName = 'Holder Name',
   records = buildCompleteList(),
   ...options
 }: RenderAppOptions & { holderName?: string } = {}) {
