@@ -1,4 +1,4 @@
-import type { DayOut, DaySummary } from '@/domain/days/dayOut';
+import { type DayOut, summarizeDay } from '@/domain/days/dayOut';
 import type { LogRecord, RecordChange } from '@/domain/records/logRecord';
 import {
   calculateNextUpdatedAt,
@@ -30,10 +30,10 @@ async function readVersions(transaction: SqlExecutor, writes: readonly RecordWri
   return new Map<string, RecordVersion>(rows.map((row) => [getRecordKey(row), row]));
 }
 
-function createDayIndexRow({ id, date, createdAt, peakIds, companions, ...day }: DayOut) {
-  const summary: DaySummary = { id, date, createdAt, peakIds, companions };
-  const searchKey = [...companions, day.notes].map(createSearchKey).join('\n');
-  return [id, date, createdAt, peakIds.length, day.photoPath, JSON.stringify(summary), searchKey];
+function createDayIndexRow(day: DayOut) {
+  const summary = JSON.stringify(summarizeDay(day));
+  const searchKey = [...day.companions, day.notes].map(createSearchKey).join('\n');
+  return [day.id, day.date, day.createdAt, day.peakIds.length, day.photoPath, summary, searchKey];
 }
 
 async function indexDays(transaction: SqlExecutor, records: readonly LogRecord[]): Promise<void> {

@@ -3,6 +3,8 @@ import { MutationCache, QueryClient } from '@tanstack/react-query';
 import type { CommitListener, LogStore } from '@/db/logStore';
 import type { RecordType } from '@/domain/records/logRecord';
 
+import { ASCENTS_QUERY_KEY, updateCachedAscents } from './ascents';
+
 declare module '@tanstack/react-query' {
   interface Register {
     /** A commit that changes a record of one of `recordTypes` invalidates the query. */
@@ -21,11 +23,14 @@ function createCommitInvalidator(queryClient: QueryClient): CommitListener {
   const changedTypes = new Set<RecordType>();
   let isThrottled = false;
 
-  function invalidateChangedTypes(): void {
+  function invalidateChangedTypes({ areAscentsCurrent = false } = {}): void {
     const types = new Set(changedTypes);
     changedTypes.clear();
     void queryClient.invalidateQueries({
-      predicate: (query) => query.meta?.recordTypes.some((type) => types.has(type)) ?? false,
+      predicate: ({ queryKey, meta }) => {
+        if (areAscentsCurrent && queryKey[0] === ASCENTS_QUERY_KEY[0]) return false;
+        return meta?.recordTypes.some((type) => types.has(type)) ?? false;
+      },
     });
   }
 
@@ -37,8 +42,13 @@ function createCommitInvalidator(queryClient: QueryClient): CommitListener {
   }
 
   return ({ origin, records }) => {
+    // The cached index lacks the days of any collected cloud commit.
+    const areAscentsCurrent =
+      origin === 'local' &&
+      !changedTypes.has('dayOut') &&
+      updateCachedAscents(queryClient, records);
     for (const { type } of records) changedTypes.add(type);
-    if (origin === 'local') invalidateChangedTypes();
+    if (origin === 'local') invalidateChangedTypes({ areAscentsCurrent });
     else if (!isThrottled) runThrottledInvalidation();
   };
 }

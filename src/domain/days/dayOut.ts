@@ -44,6 +44,10 @@ export interface DayOut extends DayOutDetails {
 /** The part of a day that stays in memory for the whole log. */
 export type DaySummary = Pick<DayOut, 'id' | 'date' | 'createdAt' | 'peakIds' | 'companions'>;
 
+export function summarizeDay({ id, date, createdAt, peakIds, companions }: DayOut): DaySummary {
+  return { id, date, createdAt, peakIds, companions };
+}
+
 /** Orders days oldest first: by date, then createdAt, then id. */
 export function compareDays(a: DaySummary, b: DaySummary): number {
   if (a.date !== b.date) return a.date < b.date ? -1 : 1;
