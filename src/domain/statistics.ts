@@ -112,9 +112,11 @@ function countByRange({ daysByPeakId }: AscentIndex, peaksById: PeaksById): Rang
 
 function countByCompanion(sortedDays: readonly DaySummary[]): CompanionCount[] {
   const entriesByKey = new Map<string, { name: string; days: Set<DaySummary> }>();
+  const keysByName = new Map<string, string>();
   for (const day of [...sortedDays].reverse()) {
     for (const name of day.companions) {
-      const key = createCompanionKey(name);
+      const key = keysByName.get(name) ?? createCompanionKey(name);
+      keysByName.set(name, key);
       const entry = entriesByKey.get(key);
       if (entry) entry.days.add(day);
       else entriesByKey.set(key, { name, days: new Set([day]) });

@@ -47,10 +47,16 @@ function isAtOrAfter(day: DaySummary, { startedOn, startedAt }: RoundBoundary): 
   return startedAt === null || day.createdAt >= startedAt;
 }
 
-/** Assigns `day` to exactly one round: the last one that it does not precede. */
-function findRoundIndex(day: DaySummary, boundaries: readonly RoundBoundary[]): number {
-  const nextIndex = boundaries.findIndex((boundary) => !isAtOrAfter(day, boundary));
-  return (nextIndex === -1 ? boundaries.length : nextIndex) - 1;
+/** Returns the index of the first of `sortedDays` that does not precede `boundary`, or their count. */
+function findBoundaryIndex(sortedDays: readonly DaySummary[], boundary: RoundBoundary): number {
+  let lowIndex = 0;
+  let highIndex = sortedDays.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >> 1;
+    if (isAtOrAfter(sortedDays[middleIndex] as DaySummary, boundary)) highIndex = middleIndex;
+    else lowIndex = middleIndex + 1;
+  }
+  return lowIndex;
 }
 
 function summarizeRound(
@@ -77,19 +83,23 @@ function summarizeRound(
 /** Derives every round of `list` from the ascents. Round state is never stored or synced. */
 export function calculateListProgress(list: PeakList, ascents: AscentIndex): ListProgress {
   const boundaries = listBoundaries(list.roundStarts);
-  const windows = boundaries.map((boundary) => ({
+  const windows = boundaries.map((boundary, index) => ({
     boundary,
+    nextBoundary: boundaries[index + 1],
     firstDayByPeakId: new Map<string, DaySummary>(),
   }));
 
   for (const peakId of list.peakIds) {
-    for (const day of ascents.daysByPeakId.get(peakId) ?? []) {
-      const roundIndex = findRoundIndex(day, boundaries);
-      const firstDayByPeakId = windows[roundIndex]?.firstDayByPeakId;
-      if (!firstDayByPeakId?.has(peakId)) firstDayByPeakId?.set(peakId, day);
-      // Days are sorted, so every later ascent of this peak repeats it in the latest round.
-      if (roundIndex === windows.length - 1) break;
-    }
+    const days = ascents.daysByPeakId.get(peakId);
+    if (!days) continue;
+    // A day belongs to exactly one round: the one before the first boundary that it precedes.
+    let startIndex = 0;
+    windows.forEach(({ nextBoundary, firstDayByPeakId }) => {
+      const endIndex = nextBoundary ? findBoundaryIndex(days, nextBoundary) : days.length;
+      if (endIndex <= startIndex) return;
+      firstDayByPeakId.set(peakId, days[startIndex] as DaySummary);
+      startIndex = endIndex;
+    });
   }
 
   const rounds = windows.map(({ boundary, firstDayByPeakId }, index) =>

@@ -90,20 +90,26 @@ export function searchPeaks(
   const queryKey = createSearchKey(query);
   if (queryKey === '') return [];
 
-  const peaksByRank = Object.values(MATCH_RANK).map((): Peak[] => []);
+  const groupsByRank = Object.values(MATCH_RANK).map(() => ({
+    preferredPeaks: [] as Peak[],
+    otherPeaks: [] as Peak[],
+  }));
   for (const peak of peaks) {
     const rank = rankMatch(getPeakKeys(peak), queryKey);
-    if (rank !== null) peaksByRank[rank]?.push(peak);
+    const groups = rank === null ? undefined : groupsByRank[rank];
+    if (!groups) continue;
+    (preferredPeakIds.has(peak.id) ? groups.preferredPeaks : groups.otherPeaks).push(peak);
   }
 
-  const getPreference = (peak: Peak) => (preferredPeakIds.has(peak.id) ? 1 : 0);
   const results: PeakSearchResult[] = [];
-  for (const [rank, rankPeaks] of peaksByRank.entries()) {
-    // One letter matches most of the catalogue, so ranks beyond the limit are never sorted.
-    if (results.length >= maxResultCount) break;
-    rankPeaks.sort((a, b) => getPreference(b) - getPreference(a) || b.heightM - a.heightM);
-    for (const peak of rankPeaks.slice(0, maxResultCount - results.length)) {
-      results.push({ peak, matchedName: findMatchedName(peak, queryKey, rank, languageTag) });
+  for (const [rank, { preferredPeaks, otherPeaks }] of groupsByRank.entries()) {
+    for (const group of [preferredPeaks, otherPeaks]) {
+      // One letter matches most of the catalogue, so groups beyond the limit are never sorted.
+      if (results.length >= maxResultCount) return results;
+      group.sort((a, b) => b.heightM - a.heightM);
+      for (const peak of group.slice(0, maxResultCount - results.length)) {
+        results.push({ peak, matchedName: findMatchedName(peak, queryKey, rank, languageTag) });
+      }
     }
   }
   return results;
