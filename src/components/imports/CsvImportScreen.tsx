@@ -39,6 +39,7 @@ export function CsvImportScreen() {
         ) : (
           <ImportPrompt
             {...promptContent}
+            tone={state.status === 'failed' ? 'accent' : 'primary'}
             pickLabel={t('imports.csv.pick')}
             isPicking={state.status === 'opening'}
             onPick={pickFile}

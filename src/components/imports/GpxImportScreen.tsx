@@ -4,8 +4,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 
 import { ProGate } from '@/components/paywall/ProGate';
+import { DiscardDialog } from '@/components/shared/DiscardDialog';
 import { useDiscardGuard } from '@/components/shared/useDiscardGuard';
-import { ConfirmDialog } from '@/components/ui/Dialog';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { useGpxImport } from '@/hooks/importsGpx';
@@ -28,7 +28,12 @@ function GpxStatus({ state, pickFiles, resetImport }: GpxImport) {
     isPicking: state.status === 'opening',
     onPick: pickFiles,
   };
-  const failureProps = { ...pickProps, icon: FileX, title: t('imports.failed') };
+  const failureProps = {
+    ...pickProps,
+    icon: FileX,
+    title: t('imports.failed'),
+    tone: 'accent',
+  } as const;
   if (state.status === 'failed') {
     return <ImportPrompt {...failureProps} message={t('imports.errors.unreadable')} />;
   }
@@ -89,12 +94,8 @@ export function GpxImportScreen() {
       </ReviewScreen>
       {discardDialog}
       {gpxImport.hasPendingFile && (
-        <ConfirmDialog
+        <DiscardDialog
           title={t('imports.gpx.replaceTitle')}
-          message={t('discard.message')}
-          confirmLabel={t('discard.confirm')}
-          cancelLabel={t('discard.cancel')}
-          isDestructive
           onClose={gpxImport.discardPendingFile}
           onConfirm={gpxImport.resetImport}
         />

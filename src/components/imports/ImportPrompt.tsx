@@ -9,6 +9,7 @@ interface ImportPromptProps {
   icon: LucideIcon;
   title: string;
   message?: string;
+  tone?: 'primary' | 'accent';
   pickLabel: string;
   isPicking: boolean;
   onPick(): void;

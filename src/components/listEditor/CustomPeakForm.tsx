@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DiscardDialog } from '@/components/shared/DiscardDialog';
 import { AppText } from '@/components/ui/AppText';
 import { SIGNED_DECIMAL_KEYBOARD } from '@/components/ui/AppTextInput';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
-import { ConfirmDialog } from '@/components/ui/Dialog';
 import { FullScreenOverlay } from '@/components/ui/FullScreenOverlay';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { ScreenScroll } from '@/components/ui/Screen';
@@ -143,17 +143,7 @@ export function CustomPeakForm({ originalPeak, onSubmit, onClose }: CustomPeakFo
           />
         </FullScreenOverlay>
       )}
-      {overlay === 'discard' && (
-        <ConfirmDialog
-          title={t('discard.title')}
-          message={t('discard.message')}
-          confirmLabel={t('discard.confirm')}
-          cancelLabel={t('discard.cancel')}
-          isDestructive
-          onClose={closeOverlay}
-          onConfirm={onClose}
-        />
-      )}
+      {overlay === 'discard' && <DiscardDialog onClose={closeOverlay} onConfirm={onClose} />}
     </>
   );
 }

@@ -56,7 +56,7 @@ export function ListForm({ originalList }: { originalList: CustomList | null }) 
       footer={
         <>
           <ErrorText message={submission.errorMessage} />
-          <Button label={t('listEditor.save')} onPress={submitForm} />
+          <Button label={t('listEditor.save')} isBusy={submission.isWriting} onPress={submitForm} />
         </>
       }
     >

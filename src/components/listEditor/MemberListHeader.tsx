@@ -12,6 +12,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Section } from '@/components/ui/Section';
+import { useIsCompactLayout } from '@/components/ui/useIsCompactLayout';
 import type { CustomListFormValues } from '@/domain/lists/customListForm';
 import { MAX_CUSTOM_LIST_MEMBER_COUNT } from '@/domain/lists/customPeak';
 import { createSkyline } from '@/domain/lists/skyline';
@@ -29,10 +30,12 @@ function SkylinePreview({ members }: { members: readonly Member[] }) {
     () => createSkyline(members.flatMap(({ peak }) => peak ?? [])),
     [members],
   );
+  const isCompactLayout = useIsCompactLayout();
   const isEmpty = members.length === 0;
+  const hasSkyline = !isEmpty && !isCompactLayout;
   return (
     <Card contourPatternIndex={1}>
-      <View accessible className={`gap-1 px-4 ${isEmpty ? 'py-6' : 'pb-2 pt-3.5'}`}>
+      <View accessible className={`gap-1 px-4 ${hasSkyline ? 'pb-2 pt-3.5' : 'py-3.5'}`}>
         <AppText variant="title">
           {isEmpty ? t('listEditor.emptyTitle') : t('common.peakCount', { count: members.length })}
         </AppText>
@@ -40,7 +43,7 @@ function SkylinePreview({ members }: { members: readonly Member[] }) {
           {isEmpty ? t('listEditor.emptyMessage') : t('listEditor.reorderHint')}
         </AppText>
       </View>
-      {!isEmpty && (
+      {hasSkyline && (
         <View aria-hidden className="h-14">
           <Skyline
             mountains={mountains}

@@ -41,7 +41,11 @@ function SearchFailure({ status, onRetry, onClose }: SearchFailureProps) {
   const title = t(`customPeak.search.${status}`);
   useAnnouncement(title);
   return (
-    <EmptyView icon={FAILURE_ICONS[status]} title={title}>
+    <EmptyView
+      icon={FAILURE_ICONS[status]}
+      title={title}
+      tone={status === 'empty' ? 'primary' : 'accent'}
+    >
       {onRetry && (status === 'failed' || status === 'offline') && (
         <Button label={t('common.retry')} onPress={onRetry} />
       )}

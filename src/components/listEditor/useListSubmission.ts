@@ -1,19 +1,17 @@
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createCompletionHref } from '@/components/certificates/roundRoute';
-import { useDescribeWriteError } from '@/components/shared/useWriteErrorHandler';
+import { useGuardedWrite } from '@/components/shared/useGuardedWrite';
 import { playSuccessHaptic } from '@/components/ui/haptics';
 import { navigateBack } from '@/components/ui/NavigationBar';
-import { ProRequiredError } from '@/domain/access';
 import { findRoundCompletedByEdit } from '@/domain/certificates/completedRounds';
 import {
   type CustomListFormValues,
   findRevertedRounds,
   selectPeaksToStore,
 } from '@/domain/lists/customListForm';
-import { openPaywall } from '@/hooks/access';
 import { useAscentIndex } from '@/hooks/ascents';
 import { useHasCertificate } from '@/hooks/certificateRecords';
 import { useDeleteCustomList, useSaveCustomList } from '@/hooks/customLists';
@@ -38,26 +36,14 @@ export function useListSubmission(listId: string | null, allowLeaving: () => voi
   const peaksById = usePeaksById();
   const ascents = useAscentIndex();
   const hasCertificate = useHasCertificate();
-  const describeWriteError = useDescribeWriteError();
   const { mutateAsync: saveCustomList } = useSaveCustomList();
   const { mutateAsync: deleteCustomList } = useDeleteCustomList();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { runWrite, isWriting, errorMessage } = useGuardedWrite();
   const [confirmation, setConfirmation] = useState<ListConfirmation | null>(null);
-  // Stays set after a successful write, until the form unmounts, so that a second tap does nothing.
-  const hasStartedWrite = useRef(false);
 
-  async function runWrite(write: () => Promise<void>) {
-    if (hasStartedWrite.current) return;
-    hasStartedWrite.current = true;
+  function startWrite(write: () => Promise<void>) {
     setConfirmation(null);
-    setErrorMessage(null);
-    try {
-      await write();
-    } catch (error) {
-      hasStartedWrite.current = false;
-      if (error instanceof ProRequiredError) openPaywall(error.feature, () => void runWrite(write));
-      else setErrorMessage(describeWriteError(error));
-    }
+    void runWrite(write);
   }
 
   function removesCertificate(peakIds: readonly string[]): boolean {
@@ -88,7 +74,7 @@ export function useListSubmission(listId: string | null, allowLeaving: () => voi
   }
 
   function submitValues(values: CustomListFormValues) {
-    const startSave = () => void runWrite(() => saveAndLeave(values));
+    const startSave = () => startWrite(() => saveAndLeave(values));
     if (!removesCertificate(values.peakIds)) return startSave();
     setConfirmation({
       title: t('certificateWarning.title'),
@@ -105,13 +91,14 @@ export function useListSubmission(listId: string | null, allowLeaving: () => voi
         ? t('listEditor.delete.messageWithCertificate')
         : t('listEditor.delete.message'),
       confirmLabel: t('listEditor.delete.action'),
-      onConfirm: () => void runWrite(() => deleteAndLeave(deletedListId)),
+      onConfirm: () => startWrite(() => deleteAndLeave(deletedListId)),
     });
   }
 
   return {
     submitValues,
     requestDeletion,
+    isWriting,
     errorMessage,
     confirmation,
     dismissConfirmation: () => setConfirmation(null),

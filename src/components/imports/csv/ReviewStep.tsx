@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '@/components/ui/Dialog';
+import { DiscardDialog } from '@/components/shared/DiscardDialog';
 import { listRowReports } from '@/domain/imports/csv/rowReports';
 import type { CsvProposal } from '@/domain/imports/csv/types';
 import type { CsvSession } from '@/hooks/importsCsv';
@@ -39,12 +39,8 @@ export function ReviewStep({ session, proposal, allowLeaving, onBack }: ReviewSt
         <RowReports reports={reports} />
       </ReviewScreen>
       {isConfirmingBack && (
-        <ConfirmDialog
-          title={t('discard.title')}
+        <DiscardDialog
           message={t('imports.review.backMessage')}
-          confirmLabel={t('discard.confirm')}
-          cancelLabel={t('discard.cancel')}
-          isDestructive
           onClose={() => setIsConfirmingBack(false)}
           onConfirm={onBack}
         />

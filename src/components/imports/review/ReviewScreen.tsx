@@ -125,7 +125,7 @@ export function ReviewScreen({
           label={t('imports.review.add', { count: selectedDayCount })}
           isDisabled={!summary.canSave}
           isBusy={isSaving}
-          onPress={() => void submitReview(review)}
+          onPress={() => submitReview(review)}
         />
       </ButtonRow>
     </>
