@@ -47,12 +47,12 @@ describe('createCsvExport', () => {
     const day = buildDayOut({
       weatherCondition: 'cloud',
       temperatureC: -3.5,
-      companions: ['Ann', 'Bo'],
+      companions: ['Dad', 'Guide'],
       notes: 'Cold',
     });
 
     expect(await exportDays([day], { lists: [buildList({ id: 'a' })] })).toBe(
-      `${HEADER_LINE}2024-06-15,Ben Nevis,1344.5,Title of a,cloud,-3.5,Ann;Bo,Cold\r\n`,
+      `${HEADER_LINE}2024-06-15,Ben Nevis,1344.5,Title of a,cloud,-3.5,Dad;Guide,Cold\r\n`,
     );
   });
 

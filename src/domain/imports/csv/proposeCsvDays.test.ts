@@ -66,9 +66,9 @@ describe('rows of one date', () => {
   });
 
   it('merge their companions regardless of case', async () => {
-    const { days } = await importCells('With', ['Ann, Bo', 'ann; Cy']);
+    const { days } = await importCells('With', ['Dad, Guide', 'dad; Hill club']);
 
-    expect(days[0]?.companions).toEqual(['Ann', 'Bo', 'Cy']);
+    expect(days[0]?.companions).toEqual(['Dad', 'Guide', 'Hill club']);
   });
 
   it('keep a second weather condition in the notes', async () => {
