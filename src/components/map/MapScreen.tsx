@@ -41,7 +41,14 @@ export function MapScreen() {
   return (
     <View className="flex-1 bg-background" onLayout={viewControls.onLayout}>
       {/* The filter comes first for screen readers, and is drawn above the map. */}
-      <PassThroughView className="z-10" style={{ paddingTop: safeArea.top, paddingHorizontal }}>
+      <PassThroughView
+        className="z-10"
+        style={{ paddingTop: safeArea.top, paddingHorizontal }}
+        // Above the list the bar can wrap differently, which must not move the map.
+        onLayout={(event) => {
+          if (!isListShown) viewControls.onFilterBarLayout(event);
+        }}
+      >
         {pins.length > 0 && (
           <MapFilterBar mapPins={mapPins}>
             {!isListShown && <MapNotice mapKind={mapKind} />}
@@ -55,10 +62,7 @@ export function MapScreen() {
       ) : (
         <>
           <MapSurface mapKind={mapKind} mapPins={mapPins} viewControls={viewControls} />
-          <PassThroughView
-            className="w-full max-w-content flex-1 justify-end self-center"
-            style={{ paddingHorizontal }}
-          >
+          <PassThroughView className="flex-1 justify-end" style={{ paddingHorizontal }}>
             {pins.length === 0 ? <MapEmptyView /> : <MapControls viewControls={viewControls} />}
             {selectedPin && (
               <SelectedPeakCard

@@ -15,8 +15,14 @@ import { useIsReduceMotionEnabled } from '@/hooks/device';
 import { openPeak, useOpenLogDay } from '@/hooks/navigation';
 import { useFormatter } from '@/hooks/runtime';
 import { useFloatingShadow } from '@/theme/colors';
+import { MAX_CONTENT_WIDTH } from '@/theme/sizes';
 
-const SHRINK_STYLE = { flexShrink: 1 };
+const CONTAINER_STYLE = {
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+  flexShrink: 1,
+  alignSelf: 'center',
+} as const;
 const ENTERING_ANIMATION = FadeInDown.duration(180);
 
 interface SelectedPeakCardProps {
@@ -59,7 +65,7 @@ export function SelectedPeakCard({ pin, isRoundFiltered, onClose }: SelectedPeak
   const { peak, climbedOn } = pin;
   return (
     <Animated.View
-      style={SHRINK_STYLE}
+      style={CONTAINER_STYLE}
       entering={isReduceMotionEnabled ? undefined : ENTERING_ANIMATION}
     >
       <View

@@ -69,7 +69,13 @@ describe('placeLabels', () => {
     expect(labelPins([pin], createViewport(camera))).toEqual([]);
   });
 
-  it('shows no names while all the Munros are on screen', () => {
+  it('names some of the Wainwrights on a tablet', () => {
+    const pins = selectBuiltInPins(['wainwrights']);
+    const viewport = { ...fitViewport(pins), width: 820, height: 1100 };
+    expect(labelPins(pins, viewport)).not.toEqual([]);
+  });
+
+  it('shows no names while all the Munros are on the screen of a phone', () => {
     expect(labelPins(selectBuiltInPins(['munros']))).toEqual([]);
   });
 });

@@ -30,8 +30,8 @@ interface LabelOptions {
 const LABEL_FONT_SIZE = 12;
 const LABEL_LINE_HEIGHT = 17;
 const MAX_LABEL_COUNT = 30;
-/** With more markers than this on screen, names would hide the pattern of the pins. */
-const MAX_LABELLED_MARKER_COUNT = 140;
+/** With fewer square pixels than this per marker, names would hide the pattern of the pins. */
+const MIN_AREA_PER_MARKER = 1600;
 const MAX_LABEL_WIDTH = 280;
 const LABEL_GAP = 4;
 /** The part of each inset that is only a margin for pins, and that names can use. */
@@ -91,7 +91,7 @@ export function placeLabels(
   { getName, fontScale, insets }: LabelOptions,
 ): PinLabel[] {
   const screenMarkers = markers.filter((marker) => isOnScreen(marker, viewport));
-  if (screenMarkers.length > MAX_LABELLED_MARKER_COUNT) return [];
+  if (screenMarkers.length * MIN_AREA_PER_MARKER > viewport.width * viewport.height) return [];
 
   const occupiedBoxes = screenMarkers.map(getMarkerBox);
   const isUnobstructed = ({ box }: PinLabel) =>

@@ -6,7 +6,9 @@ import type { MapInsets, Size } from '@/domain/map/camera';
 
 import { useIsLargeText } from '../device';
 
-const FILTER_BAR_CLEARANCE = { regular: 126, large: 200 };
+/** For a bar of two rows. A bar that wraps to more is measured. */
+const MIN_FILTER_BAR_CLEARANCE = { regular: 126, large: 200 };
+const FILTER_BAR_MARGIN = 18;
 const PEAK_CARD_CLEARANCE = { regular: 170, large: 340 };
 const CONTROLS_CLEARANCE = 90;
 const EDGE_CLEARANCE = 32;
@@ -18,9 +20,13 @@ export function useMapFrame() {
   const textSize = useIsLargeText() ? 'large' : 'regular';
   // The window's size stands in until the first layout, so that the first frame has a map.
   const [size, setSize] = useState<Size>({ width: windowSize.width, height: windowSize.height });
+  const [filterBarBottom, setFilterBarBottom] = useState(0);
+  const top = Math.max(
+    safeAreaTop + MIN_FILTER_BAR_CLEARANCE[textSize],
+    filterBarBottom + FILTER_BAR_MARGIN,
+  );
 
   const [insets, cardInsets] = useMemo((): [MapInsets, MapInsets] => {
-    const top = safeAreaTop + FILTER_BAR_CLEARANCE[textSize];
     const createInsets = (bottom: number) => ({
       top,
       bottom: Math.min(bottom, size.height - top),
@@ -30,7 +36,7 @@ export function useMapFrame() {
       createInsets(CONTROLS_CLEARANCE),
       createInsets(CONTROLS_CLEARANCE + PEAK_CARD_CLEARANCE[textSize]),
     ];
-  }, [safeAreaTop, textSize, size.height]);
+  }, [top, textSize, size.height]);
 
   function onLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
@@ -38,5 +44,10 @@ export function useMapFrame() {
     if (!isHidden && (width !== size.width || height !== size.height)) setSize({ width, height });
   }
 
-  return { size, insets, cardInsets, onLayout };
+  function onFilterBarLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const isHidden = layout.width === 0;
+    if (!isHidden) setFilterBarBottom(layout.y + layout.height);
+  }
+
+  return { size, insets, cardInsets, onLayout, onFilterBarLayout };
 }

@@ -23,7 +23,7 @@ export type MapViewControls = ReturnType<typeof useMapViewControls>;
 
 /** The viewport and every way of moving it other than a gesture. */
 export function useMapViewControls({ pins, link, selectedPin }: MapPins) {
-  const { size, insets, cardInsets, onLayout } = useMapFrame();
+  const { size, insets, cardInsets, onLayout, onFilterBarLayout } = useMapFrame();
   const currentInsets = selectedPin ? cardInsets : insets;
 
   const { x, y, zoom } = useMemo(() => {
@@ -58,6 +58,7 @@ export function useMapViewControls({ pins, link, selectedPin }: MapPins) {
     viewport,
     cameraMove,
     onLayout,
+    onFilterBarLayout,
     onCameraChange,
     revealPin,
     expandCluster,

@@ -13,14 +13,17 @@ interface LayerStyle {
   fill?: ColorToken;
   stroke?: ColorToken;
   strokeWidth?: number;
+  minZoom?: number;
 }
 
-// The coast is stroked first and then half covered by land, which also hides the tiles' cut edges.
+// A shore is stroked first and then partly covered by its fill, which also hides the tiles' cut edges.
 const LAYER_STYLES: readonly LayerStyle[] = [
   { paths: 'land', stroke: 'contour', strokeWidth: 1.5 },
   { paths: 'land', fill: 'mapLand' },
   { paths: 'countyBorders', stroke: 'border', strokeWidth: 1 },
   { paths: 'rivers', stroke: 'mapWater', strokeWidth: 1.5 },
+  // Zoomed out, a small outlined lake would look like an unclimbed pin.
+  { paths: 'lakes', stroke: 'contour', strokeWidth: 2.2, minZoom: 9 },
   { paths: 'lakes', fill: 'mapWater', stroke: 'mapWater', strokeWidth: 1.2 },
   { paths: 'stateBorders', stroke: 'contour', strokeWidth: 0.7 },
   { paths: 'countryBorders', stroke: 'contour', strokeWidth: 1 },
@@ -48,9 +51,9 @@ export const Geography = memo(function Geography({ viewport }: { viewport: Viewp
   return (
     <View aria-hidden className="pointer-events-none absolute" style={{ left, top, width, height }}>
       <Svg width={width} height={height} viewBox={`${left} ${top} ${width} ${height}`}>
-        {LAYER_STYLES.flatMap(({ paths, fill, stroke, strokeWidth = 0 }, layerIndex) =>
+        {LAYER_STYLES.flatMap(({ paths, fill, stroke, strokeWidth = 0, minZoom = 0 }, layerIndex) =>
           tiles
-            .filter(({ tile }) => tile[paths] !== '')
+            .filter(({ tile }) => tile[paths] !== '' && viewport.camera.zoom >= minZoom)
             .map(({ key, tile, x, y, scale }) => (
               <Path
                 key={`${layerIndex}/${key}`}

@@ -6,7 +6,7 @@ import {
   type RenderAppOptions,
 } from '@/testing/renderApp';
 
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -154,6 +154,17 @@ describe('the frame', () => {
   it('shows the scale in miles when heights are in feet', async () => {
     await renderMap({ settings: { units: 'ft' } });
     expect(screen.getByLabelText(/^Scale: \d+ mi$/)).toBeOnTheScreen();
+  });
+
+  it('keeps the pins below a filter bar that wraps', async () => {
+    await renderMap();
+    const layout = { x: 0, y: 0, width: 320, height: 600 };
+    await applyChange(() =>
+      fireEvent(screen.getByRole('radio', { name: 'All lists' }), 'layout', {
+        nativeEvent: { layout },
+      }),
+    );
+    expect(getPinCenter(/^Esther Mountain/).y).toBeGreaterThan(layout.height);
   });
 
   it('never inherits a right-to-left layout', async () => {
