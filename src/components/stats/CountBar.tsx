@@ -9,11 +9,14 @@ export interface CountBarProps {
   detail?: string;
   /** The length of the bar, from 0 to 1. */
   fraction: number;
+  /** Draws a track behind the bar. Without one, the bar only compares its row with the others. */
+  isProgress?: boolean;
 }
 
 /** A name and its figure above a decorative bar. The enclosing row has the accessible name. */
-export function CountBar({ name, value, detail, fraction }: CountBarProps) {
+export function CountBar({ name, value, detail, fraction, isProgress = false }: CountBarProps) {
   const isLargeText = useIsLargeText();
+  const trackClasses = isProgress ? 'h-2.5 border border-outline' : 'h-2';
   return (
     <View className="gap-1.5 px-3.5 py-3">
       <View
@@ -22,12 +25,14 @@ export function CountBar({ name, value, detail, fraction }: CountBarProps) {
         <AppText variant="control" className="shrink">
           {name}
         </AppText>
-        <AppText variant="data">{value}</AppText>
+        <AppText variant="data" className="shrink-0">
+          {value}
+        </AppText>
       </View>
-      <View className="h-1.5 flex-row overflow-hidden rounded-full bg-surfaceMuted">
+      <View className={`flex-row overflow-hidden rounded-full ${trackClasses}`}>
         {fraction > 0 && (
           <View
-            className="min-w-1.5 rounded-full bg-primary"
+            className="min-w-2 rounded-full bg-primary"
             style={{ width: `${fraction * 100}%` }}
           />
         )}

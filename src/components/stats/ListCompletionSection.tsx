@@ -27,13 +27,14 @@ function ListCompletionRow({ completion }: { completion: ListCompletion }) {
     <Touchable
       label={joinList([title, percent, ...details])}
       onPress={() => openList(list.id)}
-      className="active:opacity-70"
+      className="active:bg-surfaceMuted"
     >
       <CountBar
         name={title}
         value={percent}
         detail={joinDetails(details)}
         fraction={climbedCount / totalCount}
+        isProgress
       />
     </Touchable>
   );
