@@ -2,10 +2,11 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DiscardDialog } from '@/components/shared/DiscardDialog';
 import { useDescribeWriteError } from '@/components/shared/useWriteErrorHandler';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { ConfirmDialog, Dialog } from '@/components/ui/Dialog';
+import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_HOLDER_NAME_LENGTH } from '@/domain/records/logRecord';
 
@@ -20,6 +21,7 @@ interface HolderNameFormProps extends HolderNameDialogProps {
   onChangeName(name: string): void;
 }
 
+/** Separate from the dialog, because an input inside an overlay must hold its own text. */
 function HolderNameForm({ initialName, onChangeName, onSave, onClose }: HolderNameFormProps) {
   const { t } = useTranslation();
   const describeWriteError = useDescribeWriteError();
@@ -82,15 +84,7 @@ export function HolderNameDialog({ initialName, onSave, onClose }: HolderNameDia
         />
       </Dialog>
       {isConfirmingDiscard && (
-        <ConfirmDialog
-          title={t('discard.title')}
-          message={t('discard.message')}
-          confirmLabel={t('discard.confirm')}
-          cancelLabel={t('discard.cancel')}
-          isDestructive
-          onClose={() => setIsConfirmingDiscard(false)}
-          onConfirm={onClose}
-        />
+        <DiscardDialog onClose={() => setIsConfirmingDiscard(false)} onConfirm={onClose} />
       )}
     </>
   );

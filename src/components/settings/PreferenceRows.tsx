@@ -38,12 +38,13 @@ export function HeightUnitRow() {
   const { heightUnit } = useFormatter();
   const { updateSettings } = useSettingsStore();
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-x-3 px-3.5 py-1.5">
-      <View className="min-h-target max-w-full grow flex-row items-center gap-3">
+    <View className="flex-row flex-wrap items-center justify-between px-3.5 py-1.5">
+      <View className="min-h-target max-w-full flex-row items-center gap-3">
         <Icon icon={Ruler} color="textMuted" />
         <AppText className="shrink">{t('settings.heights')}</AppText>
       </View>
-      <View className="max-w-full">
+      {/* When the control wraps, its padding aligns it with the label. */}
+      <View className="max-w-full ps-8">
         <SegmentedControl
           label={t('settings.heights')}
           options={[

@@ -25,7 +25,7 @@ export const CATALOG_CREDITS: readonly Credit[] = [
   },
   {
     source: 'Contains Ordnance Survey data © Crown copyright and database right 2025',
-    licence: 'Open Government Licence',
+    licence: 'Open Government Licence v3.0',
     url: 'https://www.nationalarchives.gov.uk/doc/open-government-licence/version/3/',
   },
   OPEN_STREET_MAP,
@@ -36,13 +36,13 @@ export const CATALOG_CREDITS: readonly Credit[] = [
   },
   {
     source: 'Geospatial Information Authority of Japan',
-    licence: 'GSI content terms',
-    url: 'https://www.gsi.go.jp',
+    licence: 'GSI Website Terms of Use',
+    url: 'https://www.gsi.go.jp/ENGLISH/page_e30286.html',
   },
   { source: 'Wikidata', licence: 'CC0', url: 'https://www.wikidata.org' },
   {
     source: 'Wikipedia: article titles, and the UIAA and Hundred Famous Mountains tables',
-    licence: 'CC0; tables CC BY-SA',
+    licence: 'CC BY-SA',
     url: 'https://www.wikipedia.org',
   },
   {
@@ -56,7 +56,7 @@ export const CATALOG_CREDITS: readonly Credit[] = [
 
 /** The remaining sources, and the licence of the compiled catalogue. */
 export const CATALOG_NOTICE =
-  'Also Open Peaks (CC0), and single facts from listsofjohn.com, 14ers.com, Peakbagger, the ' +
+  'Also Open Peaks, and single facts from listsofjohn.com, 14ers.com, Peakbagger, the ' +
   'traditional Adirondack heights and a recorded track. The Cairnbook peak catalogue is ' +
   'available under the Open Database License.';
 
@@ -79,7 +79,7 @@ export const INTERFACE_CREDITS: readonly Credit[] = [
   },
   {
     source: 'Lucide © Lucide Icons and Contributors',
-    licence: 'ISC',
+    licence: 'ISC; MIT for the icons derived from Feather',
     url: 'https://lucide.dev/license',
   },
   {

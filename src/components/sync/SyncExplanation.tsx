@@ -14,7 +14,7 @@ import { Section } from '@/components/ui/Section';
 
 function ExplanationRow({ icon, text }: { icon: LucideIcon; text: string }) {
   return (
-    <View className="flex-row gap-3 p-3.5">
+    <View className="flex-row items-center gap-3 p-3.5">
       <Icon icon={icon} color="textMuted" />
       <AppText className="flex-1">{text}</AppText>
     </View>

@@ -40,29 +40,17 @@ function Count({ content }: { content: WidgetContent }) {
 }
 
 function SmallSummary({ content }: { content: WidgetContent }) {
-  const hasCount = content.count !== '';
   return (
     <View className="gap-0.5">
-      {hasCount && <Count content={content} />}
+      <Count content={content} />
       <PreviewText variant="control" numberOfLines={2}>
         {content.title}
       </PreviewText>
-      {!hasCount && (
-        <PreviewText variant="small" color="textMuted" numberOfLines={2}>
-          {content.detail}
-        </PreviewText>
-      )}
     </View>
   );
 }
 
 function MediumSummary({ content }: { content: WidgetContent }) {
-  const hasCount = content.count !== '';
-  const detail = (
-    <PreviewText variant="small" color="textMuted">
-      {content.detail}
-    </PreviewText>
-  );
   return (
     <View className="flex-row gap-3">
       <View className="flex-1 gap-0.5">
@@ -72,14 +60,13 @@ function MediumSummary({ content }: { content: WidgetContent }) {
         <PreviewText variant="title" numberOfLines={2}>
           {content.title}
         </PreviewText>
-        {!hasCount && detail}
       </View>
-      {hasCount && (
-        <View className="max-w-[50%] items-end gap-0.5">
-          <Count content={content} />
-          {detail}
-        </View>
-      )}
+      <View className="max-w-[50%] items-end gap-0.5">
+        <Count content={content} />
+        <PreviewText variant="small" color="textMuted">
+          {content.detail}
+        </PreviewText>
+      </View>
     </View>
   );
 }
