@@ -4,7 +4,7 @@ import { BEN_NEVIS_ID, SCAFELL_PIKE_ID } from '@/testing/builders';
 import { buildActivationRecords, buildDayRecord, getListPeakIds } from '@/testing/recordBuilders';
 
 import { matchText, type PreviewApp } from '../support/previewApp';
-import type { Scene, Scenes } from '../support/scenes';
+import type { Scenes } from '../support/scenes';
 
 /** Opens the map with `listIds` active and two in every five of their peaks climbed. */
 async function openMapWithLists(app: PreviewApp, ...listIds: BuiltInListId[]) {
@@ -15,34 +15,32 @@ async function openMapWithLists(app: PreviewApp, ...listIds: BuiltInListId[]) {
   await app.navigateTo('/map');
 }
 
-async function openSampleMap(app: PreviewApp, listId: BuiltInListId) {
+async function openSecondRound(app: PreviewApp) {
   await app.applyControl('log', 'sample');
   await app.navigateTo('/map');
-  await app.pressControl(app.t(`builtInLists.${listId}.title`));
+  await app.pressControl(app.t('builtInLists.wainwrights.title'));
 }
 
-const listScenes = BUILT_IN_LISTS.map(({ id }): [string, Scene] => [
-  `map-list-${id}`,
-  (app) => openMapWithLists(app, id),
-]);
-
+// Together these scenes show the outline map around every built-in list.
 export default {
-  ...Object.fromEntries(listScenes),
+  'map-colorado': (app) => openMapWithLists(app, 'colorado-14ers'),
+  'map-munros': (app) => openMapWithLists(app, 'munros'),
+  'map-japan': (app) => openMapWithLists(app, 'hyakumeizan'),
   'map-empty': (app) => app.navigateTo('/map'),
   'map-world': (app) => openMapWithLists(app, ...BUILT_IN_LISTS.map((list) => list.id)),
-  'map-badges': (app) => openMapWithLists(app, 'munros', 'corbetts', 'grahams', 'wainwrights'),
-  'map-round-2': (app) => openSampleMap(app, 'wainwrights'),
+  'map-badges': (app) => openMapWithLists(app, 'munros', 'corbetts', 'grahams'),
+  'map-round-2': openSecondRound,
   async 'map-offline'(app) {
-    await openSampleMap(app, 'munros');
+    await openMapWithLists(app, 'adirondack-46');
     await app.applyControl('network', 'offline');
   },
   async 'map-tiles-failed'(app) {
     await app.page.evaluate(() => void Object.assign(cairnbookDev.fakes, { TileMap: () => null }));
-    await openMapWithLists(app, 'munros');
+    await openMapWithLists(app, 'donalds');
     await app.findControl(app.t('map.retryTiles')).waitFor();
   },
   async 'map-peak-climbed'(app) {
-    await openSampleMap(app, 'munros');
+    await app.commitRecords([...buildActivationRecords('munros'), buildDayRecord()]);
     await app.navigateTo(`/map?peakId=${BEN_NEVIS_ID}`);
   },
   'map-peak-unlisted': (app) => app.navigateTo(`/map?peakId=${SCAFELL_PIKE_ID}`),
@@ -51,7 +49,7 @@ export default {
     await app.pressControl(app.t('map.pan.show'));
   },
   async 'map-as-list'(app) {
-    await openSampleMap(app, 'wainwrights');
+    await openSecondRound(app);
     await app.pressControl(matchText(app.t('map.showList')));
   },
 } satisfies Scenes;

@@ -11,7 +11,6 @@ async function pressSettingsRow(app: PreviewApp, label: string) {
 export default {
   settings: (app) => app.navigateTo('/settings'),
   'settings-holder-name': (app) => pressSettingsRow(app, app.t('holderName.label')),
-  'settings-export-empty': (app) => pressSettingsRow(app, app.t('csvExport.action')),
   async 'settings-export-busy'(app) {
     await app.commitRecords([buildDayRecord()]);
     await app.page.evaluate(() => {

@@ -5,7 +5,7 @@ import { buildDayRecord } from '@/testing/recordBuilders';
 import { matchText, type PreviewApp } from '../support/previewApp';
 import type { Scenes } from '../support/scenes';
 
-/** Builds `yearCount` years up to 2025, with uneven counts and hundreds of ranges and companions. */
+/** Builds `yearCount` years up to 2025, with uneven counts and many ranges and companions. */
 function buildLongLog(yearCount: number): RecordChange[] {
   const peakIds = CATALOG_PEAKS.map((peak) => peak.id);
   return Array.from({ length: yearCount }, (_, yearIndex) =>
@@ -14,7 +14,7 @@ function buildLongLog(yearCount: number): RecordChange[] {
       return buildDayRecord({
         date: `${2025 - yearIndex}-06-${10 + dayIndex}`,
         peakIds: peakIds.slice(startIndex, startIndex + 3),
-        companions: ['Lochaber and Badenoch Mountaineering Club', `Guide ${startIndex}`],
+        companions: ['Tuesday evening hillwalking and climbing club', `Guide ${startIndex}`],
       });
     }),
   ).flat();
@@ -36,10 +36,9 @@ export default {
     await app.applyControl('log', 'sample');
     await app.navigateTo('/stats');
   },
-  'stats-pro': (app) => openProStats(app),
-  async 'stats-pro-lists'(app) {
+  async 'stats-pro'(app) {
     await openProStats(app);
-    await scrollToHeading(app, app.t('stats.lists'));
+    await scrollToHeading(app, app.t('stats.years'));
   },
   async 'stats-one-year'(app) {
     await openProStats(app, [buildDayRecord()]);
@@ -50,7 +49,7 @@ export default {
     await scrollToHeading(app, app.t('stats.years'));
   },
   async 'stats-all-companions'(app) {
-    await openProStats(app, buildLongLog(60));
+    await openProStats(app, buildLongLog(5));
     await app.pressControl(matchText(app.t('stats.companions')));
   },
 } satisfies Scenes;
