@@ -1,12 +1,14 @@
 import { queryOptions, useSuspenseQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { Database } from '@/db/database';
 import { readLists } from '@/db/listRepository';
+import { type AscentIndex, selectPeakDays } from '@/domain/days/ascentIndex';
 import { type PeakList, selectActiveLists } from '@/domain/lists/peakList';
 import { calculateListProgress, type ListProgress } from '@/domain/rounds/rounds';
 
-import { useAscentIndex } from './ascents';
+import { createAscentsQuery } from './ascents';
 import { useRuntime } from './runtime';
 
 export const createListsQuery = (database: Database) =>
@@ -28,7 +30,11 @@ export function useActiveLists(): readonly PeakList[] {
   return useMemo(() => selectActiveLists(lists), [lists]);
 }
 
+/** The caller re-renders only when the ascents of a member of `list` change. */
 export function useListProgress(list: PeakList): ListProgress {
-  const ascents = useAscentIndex();
-  return useMemo(() => calculateListProgress(list, ascents), [list, ascents]);
+  const { data: daysByPeakId } = useSuspenseQuery({
+    ...createAscentsQuery(useRuntime().logStore.database),
+    select: useShallow((ascents: AscentIndex) => selectPeakDays(ascents, list.peakIds)),
+  });
+  return useMemo(() => calculateListProgress(list, { daysByPeakId }), [list, daysByPeakId]);
 }

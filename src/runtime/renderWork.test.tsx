@@ -98,3 +98,14 @@ test('a save renders only the new day in the Journal', async () => {
   });
   expect(getComponentNames(renderPaths).filter((name) => name === 'JournalEntry')).toHaveLength(1);
 });
+
+test('a save renders only the card of the list that it changes', async () => {
+  const records = buildActivationRecords('munros', 'alps-4000');
+  const { runtime } = await renderApp({ records });
+  const renderPaths = await recordRenders(() =>
+    applyChange(() =>
+      runtime.logStore.commitLocalChanges([buildDayRecord({ peakIds: [BEN_NEVIS_ID] })]),
+    ),
+  );
+  expect(getComponentNames(renderPaths).filter((name) => name === 'RoundCard')).toHaveLength(1);
+});

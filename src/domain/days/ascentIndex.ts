@@ -19,6 +19,16 @@ export function createAscentIndex(sortedDays: readonly DaySummary[]): AscentInde
   return { days: sortedDays, daysByPeakId };
 }
 
+/** Returns the entries of `daysByPeakId` for those of `peakIds` that have an ascent. */
+export function selectPeakDays({ daysByPeakId }: AscentIndex, peakIds: readonly string[]) {
+  const selectedDays = new Map<string, readonly DaySummary[]>();
+  for (const peakId of peakIds) {
+    const peakDays = daysByPeakId.get(peakId);
+    if (peakDays) selectedDays.set(peakId, peakDays);
+  }
+  return selectedDays;
+}
+
 function replaceDay(days: readonly DaySummary[], dayId: string, replacement: DaySummary | null) {
   const updatedDays = days.filter((day) => day.id !== dayId);
   if (replacement) {

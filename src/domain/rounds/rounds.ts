@@ -81,7 +81,10 @@ function summarizeRound(
 }
 
 /** Derives every round of `list` from the ascents. Round state is never stored or synced. */
-export function calculateListProgress(list: PeakList, ascents: AscentIndex): ListProgress {
+export function calculateListProgress(
+  list: PeakList,
+  ascents: Pick<AscentIndex, 'daysByPeakId'>,
+): ListProgress {
   const boundaries = listBoundaries(list.roundStarts);
   const windows = boundaries.map((boundary, index) => ({
     boundary,
