@@ -33,8 +33,8 @@ const PARSER_OPTIONS: X2jOptions = {
   parseTagValue: false,
   processEntities: false,
   jPath: false,
-  stopNodes: ['gpx.trk.trkseg.trkpt.extensions'],
 };
+const EXTENSION_STOP_NODES = ['gpx.trk.trkseg.trkpt.extensions'];
 
 // An element that holds only a number, such as an elevation or a heart rate, is well formed and
 // never read. With the indentation around them, these are a third or more of a recorded track.
@@ -84,8 +84,10 @@ function visitNodes(nodes: readonly XmlNode[], visitor: GpxVisitor): void {
 function parseXml(xml: string): XmlNode[] {
   const validation = XMLValidator.validate(xml);
   if (validation !== true) throw new GpxFileError('malformed', validation.err.msg);
+  // Every element is tested against the stop nodes, so a slice without extensions passes none.
+  const stopNodes = xml.includes('extensions') ? EXTENSION_STOP_NODES : [];
   try {
-    return new XMLParser(PARSER_OPTIONS).parse(removeProcessingInstructions(xml));
+    return new XMLParser({ ...PARSER_OPTIONS, stopNodes }).parse(removeProcessingInstructions(xml));
   } catch (error) {
     throw new GpxFileError('malformed', String(error));
   }
