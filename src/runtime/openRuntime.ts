@@ -17,8 +17,19 @@ export interface OpenedRuntime extends Runtime {
   queryClient: QueryClient;
 }
 
+type RuntimeServices = Pick<
+  Services,
+  | 'openSqlConnection'
+  | 'clock'
+  | 'storage'
+  | 'networkMonitor'
+  | 'billing'
+  | 'syncStore'
+  | 'photoStore'
+>;
+
 /** Opens the log and reads what every screen needs, so that no screen suspends afterwards. */
-export async function openRuntime(services: Services): Promise<OpenedRuntime> {
+export async function openRuntime(services: RuntimeServices): Promise<OpenedRuntime> {
   const database = await openDatabase(await services.openSqlConnection());
   const logStore = createLogStore(database, services.clock);
   const queryClient = createQueryClient(logStore);
