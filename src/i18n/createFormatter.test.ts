@@ -68,7 +68,7 @@ test('writes a negative temperature with a minus sign', () => {
 test('names the southern and western hemispheres', () => {
   expect(
     buildFormatter('en').formatCoordinates(buildPeak({ lat: -32.6532, lon: -70.0109 })),
-  ).toEqual(['32.6532° S', '70.0109° W']);
+  ).toEqual(['32.6532°\u00a0S', '70.0109°\u00a0W']);
 });
 
 test('sorts names by the rules of the language', () => {

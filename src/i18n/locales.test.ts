@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { isLanguageTag } from './languages';
+import { LANGUAGE_TAGS } from './languages';
+import { loadMessages } from './messages';
 import {
   findPlaceholderMismatches,
   findUntranslatedKeys,
@@ -10,12 +11,9 @@ import {
   readMessages,
 } from './testing/localeChecks';
 
-const LOCALE_TAGS = readdirSync(join(__dirname, 'locales'))
-  .map((fileName) => fileName.replace('.json', ''))
-  .filter(isLanguageTag);
 const REPOSITORY_ROOT = join(__dirname, '../..');
 
-describe.each(LOCALE_TAGS)('locale %s', (languageTag) => {
+describe.each(LANGUAGE_TAGS)('locale %s', (languageTag) => {
   test('has every key in each of its plural categories, and no other key', () => {
     expect([...readMessages(languageTag).keys()].sort()).toEqual(
       [...listSourceMessages(languageTag).keys()].sort(),
@@ -26,12 +24,16 @@ describe.each(LOCALE_TAGS)('locale %s', (languageTag) => {
     expect(findPlaceholderMismatches(languageTag)).toEqual([]);
   });
 
+  test('is the file that the app loads for it', () => {
+    expect(loadMessages(languageTag)).toBe(jest.requireActual(`./locales/${languageTag}.json`));
+  });
+
   test('has no empty text', () => {
     expect([...readMessages(languageTag)].filter(([, text]) => text === '')).toEqual([]);
   });
 });
 
-test.each(LOCALE_TAGS.filter((languageTag) => languageTag !== 'en'))(
+test.each(LANGUAGE_TAGS.filter((languageTag) => languageTag !== 'en'))(
   'locale %s leaves no English phrase in place',
   (languageTag) => {
     expect(findUntranslatedKeys(languageTag)).toEqual([]);
