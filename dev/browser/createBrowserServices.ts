@@ -15,6 +15,7 @@ import { createFakePhotoStore, JPEG_DATA_URI_PREFIX } from '../photoStore.fake';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserCertificateExporter } from './browserCertificateExporter';
 import { chooseFiles, downloadFile, fetchBase64 } from './browserFiles';
+import { addHeadingLevels } from './headingLevels';
 import { trackConnection, waitUntilIdle } from './idleMonitor';
 import { imitatePhoneStyles } from './phoneStyles';
 
@@ -27,6 +28,7 @@ export async function createBrowserServices(
     await openPersistedMap(fakesConnection, 'photos', { encode: String, decode: String }),
   );
   imitatePhoneStyles(fakes.accessibilityMonitor);
+  addHeadingLevels();
   globalThis.cairnbookBrowser = { waitUntilIdle, accessibilityMonitor: fakes.accessibilityMonitor };
 
   return {

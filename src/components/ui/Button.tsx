@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 
+import { useIsLargeText } from '@/hooks/device';
 import type { ColorToken } from '@/theme/colors';
 
 import { AppText } from './AppText';
@@ -43,6 +44,7 @@ export function Button({
   isBusy = false,
 }: ButtonProps) {
   const { className, color } = isDisabled ? DISABLED_VARIANT : VARIANTS[variant];
+  const iconSize = useIsLargeText() ? 28 : 20;
   return (
     <SpringTouchable
       label={label}
@@ -52,7 +54,11 @@ export function Button({
       aria-busy={isBusy}
       className={`min-h-button flex-row items-center justify-center gap-2 rounded-control border px-4 py-2 ${className}`}
     >
-      {isBusy ? <Spinner color={color} /> : icon && <Icon icon={icon} color={color} />}
+      {isBusy ? (
+        <Spinner color={color} />
+      ) : (
+        icon && <Icon icon={icon} color={color} size={iconSize} />
+      )}
       <AppText variant="heading" color={color} align="center" className="shrink">
         {label}
       </AppText>

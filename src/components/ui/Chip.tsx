@@ -3,6 +3,8 @@ import Check from 'lucide-react-native/icons/check';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/device';
+
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { SpringTouchable } from './SpringTouchable';
@@ -20,17 +22,18 @@ export function Chip({ label, text = label, icon, trailingIcon, ...touchableProp
   const { isSelected } = touchableProps;
   const color = isSelected ? 'onPrimary' : 'text';
   const leadingIcon = isSelected ? Check : icon;
+  const iconSize = useIsLargeText() ? 22 : 16;
   const stateClasses = isSelected ? 'border-primary bg-primary' : 'border-border bg-surface';
   return (
     <SpringTouchable label={label} className="py-[3px]" {...touchableProps}>
       <View
         className={`min-h-chip min-w-target flex-row items-center justify-center gap-1 rounded-[19px] border px-2.5 py-1 ${stateClasses}`}
       >
-        {leadingIcon && <Icon icon={leadingIcon} color={color} size={16} />}
+        {leadingIcon && <Icon icon={leadingIcon} color={color} size={iconSize} />}
         <AppText variant="control" color={color} className="shrink px-px">
           {text}
         </AppText>
-        {trailingIcon && <Icon icon={trailingIcon} color={color} size={16} />}
+        {trailingIcon && <Icon icon={trailingIcon} color={color} size={iconSize} />}
       </View>
     </SpringTouchable>
   );
