@@ -159,6 +159,33 @@ test('imports a row once its date is corrected', async () => {
   expect(await readDays()).toMatchObject([{ date: '1998-07-04', peakIds: [BEN_LOMOND_ID] }]);
 });
 
+describe('cancelling a correction', () => {
+  async function cancelCorrection(dateText: string) {
+    await importPastColumns(['Date,Peak', '1998,Ben Lomond']);
+    await pressControl('Correct, Row 2');
+    await enterText('Date', dateText);
+    await pressControl('Cancel');
+  }
+
+  test('keeps the typed text on Keep editing', async () => {
+    await cancelCorrection('1998-07-04');
+    await pressControl('Keep editing');
+    expect(screen.getByDisplayValue('1998-07-04')).toBeOnTheScreen();
+  });
+
+  test('drops the typed text on Discard', async () => {
+    await cancelCorrection('1998-07-04');
+    await pressControl('Discard');
+    await pressControl('Correct, Row 2');
+    expect(screen.getByDisplayValue('1998')).toBeOnTheScreen();
+  });
+
+  test('closes without asking when the text is unchanged', async () => {
+    await cancelCorrection('1998');
+    expect(screen.getByRole('button', { name: 'Correct, Row 2' })).toBeOnTheScreen();
+  });
+});
+
 test('keeps unknown weather in the notes on request', async () => {
   await importPastColumns(['Date,Peak,Weather', '2024-06-15,Ben Nevis,Four seasons']);
   await pressControl('Keep it in the notes');

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DiscardDialog } from '@/components/shared/DiscardDialog';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -19,12 +20,23 @@ interface CorrectionProps {
   onClose(): void;
 }
 
-function CorrectionForm({ row, onSave, onClose }: CorrectionProps) {
+interface CorrectionFormProps extends CorrectionProps {
+  onEdit(hasChanges: boolean): void;
+}
+
+function CorrectionForm({ row, onEdit, onSave, onClose }: CorrectionFormProps) {
   const { t } = useTranslation();
   const { getFieldLabel, getIssueMessage } = useCsvText();
   const today = useToday();
+  const fields = listCorrectableFields(row);
   const [initialTexts] = useState(() => getCorrectableTexts(row));
   const [texts, setTexts] = useState(initialTexts);
+
+  function updateText(field: CsvField, text: string) {
+    const nextTexts = { ...texts, [field]: text };
+    setTexts(nextTexts);
+    onEdit(fields.some((candidate) => nextTexts[candidate] !== initialTexts[candidate]));
+  }
 
   function findErrorMessage(field: CsvField): string | null {
     const issue = row.issues.find((candidate) => candidate.field === field);
@@ -33,7 +45,7 @@ function CorrectionForm({ row, onSave, onClose }: CorrectionProps) {
 
   return (
     <>
-      {listCorrectableFields(row).map((field, index) => (
+      {fields.map((field, index) => (
         <Section key={field} title={getFieldLabel(field)}>
           <TextField
             label={getFieldLabel(field)}
@@ -43,7 +55,7 @@ function CorrectionForm({ row, onSave, onClose }: CorrectionProps) {
             multiline={field === 'notes' || field === 'companions'}
             className="max-h-48 py-3"
             errorMessage={findErrorMessage(field)}
-            onChangeText={(text) => setTexts({ ...texts, [field]: text })}
+            onChangeText={(text) => updateText(field, text)}
           />
           {field === 'date' && (
             <AppText variant="small" color="textMuted" className="px-1">
@@ -61,16 +73,23 @@ function CorrectionForm({ row, onSave, onClose }: CorrectionProps) {
 }
 
 /** Edits the cells that keep a row out of the import. */
-export function CorrectionDialog(props: CorrectionProps) {
+export function CorrectionDialog({ row, onSave, onClose }: CorrectionProps) {
   const { t } = useTranslation();
-  const { rowNumber, texts } = props.row;
+  const [hasChanges, setHasChanges] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestClose = hasChanges ? () => setIsConfirmingDiscard(true) : onClose;
   return (
-    <Dialog
-      title={t('imports.rowNumber', { number: rowNumber })}
-      message={texts.peak || undefined}
-      onClose={props.onClose}
-    >
-      <CorrectionForm {...props} />
-    </Dialog>
+    <>
+      <Dialog
+        title={t('imports.rowNumber', { number: row.rowNumber })}
+        message={row.texts.peak || undefined}
+        onClose={requestClose}
+      >
+        <CorrectionForm row={row} onEdit={setHasChanges} onSave={onSave} onClose={requestClose} />
+      </Dialog>
+      {isConfirmingDiscard && (
+        <DiscardDialog onClose={() => setIsConfirmingDiscard(false)} onConfirm={onClose} />
+      )}
+    </>
   );
 }
