@@ -1,6 +1,6 @@
 import { readSyncSummary, writeAccountId, writeLastSyncedAt } from '@/db/syncRepository';
-import { CloudError } from '@/services/sync/blobStore';
-import { hasCloudErrorCode, type SyncStore } from '@/services/sync/syncStore';
+import { CloudError, hasCloudErrorCode } from '@/services/sync/blobStore';
+import type { SyncStore } from '@/services/sync/syncStore';
 
 import { deleteUnreferencedPhotos, downloadPhotos, uploadPhotos } from './photoSync';
 import { pullNewBatches, pushOutbox } from './recordSync';

@@ -5,8 +5,7 @@ import type { LogCommit } from '@/db/logStore';
 import { readSyncSummary, resetSyncState } from '@/db/syncRepository';
 import { calculateRetryDelayMs } from '@/domain/sync/retryDelay';
 import type { NetworkMonitor } from '@/services/networkMonitor';
-import { CloudError } from '@/services/sync/blobStore';
-import { hasCloudErrorCode } from '@/services/sync/syncStore';
+import { CloudError, hasCloudErrorCode } from '@/services/sync/blobStore';
 
 import { retrySetAsideBatches } from './recordSync';
 import { runSync, type SyncOutcome } from './runSync';
@@ -16,7 +15,7 @@ import { deriveSyncState, type SyncState, type SyncStateInputs } from './syncSta
 /** Commits that follow each other within this delay share a run. */
 export const COMMIT_SYNC_DELAY_MS = 2_000;
 
-export interface SyncControllerOptions extends SyncDependencies {
+interface SyncControllerOptions extends SyncDependencies {
   networkMonitor: NetworkMonitor;
 }
 

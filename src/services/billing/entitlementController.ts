@@ -20,15 +20,14 @@ import {
 import { readEntitlementCache, writeEntitlementCache } from './entitlementCache';
 import { applyStoreTimeout } from './storeTimeout';
 
-export interface BillingFailure {
+interface BillingFailure {
   outcome: 'failed';
   code: BillingErrorCode;
 }
 
-export type RefreshOutcome = { outcome: 'refreshed' } | BillingFailure;
+type RefreshOutcome = { outcome: 'refreshed' } | BillingFailure;
 export type PurchaseOutcome = { outcome: PurchaseResult['outcome'] } | BillingFailure;
-export type RestoreOutcome =
-  { outcome: 'restored' | 'nothingToRestore' | 'cancelled' } | BillingFailure;
+type RestoreOutcome = { outcome: 'restored' | 'nothingToRestore' | 'cancelled' } | BillingFailure;
 
 /** Owns the cached entitlement. A method that returns an outcome never rejects. */
 export interface EntitlementController {
@@ -50,7 +49,7 @@ export interface EntitlementController {
   openSubscriptionManagement(): Promise<void>;
 }
 
-export interface EntitlementControllerOptions {
+interface EntitlementControllerOptions {
   billing: Billing;
   storage: KeyValueStorage;
   clock: Clock;

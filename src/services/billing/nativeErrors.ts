@@ -1,8 +1,5 @@
+import { hasErrorCode } from '../errorCode';
 import { BILLING_ERROR_CODES, BillingError } from './billing';
-
-export function hasErrorCode(error: unknown, code: string): boolean {
-  return typeof error === 'object' && error !== null && 'code' in error && error.code === code;
-}
 
 export function convertToBillingError(error: unknown): BillingError {
   if (error instanceof BillingError) return error;

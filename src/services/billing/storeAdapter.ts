@@ -1,8 +1,9 @@
 import type { Entitlement } from '@/domain/entitlement';
 
+import { hasErrorCode } from '../errorCode';
 import type { NetworkMonitor } from '../networkMonitor';
 import { type Billing, BillingError } from './billing';
-import { convertToBillingError, hasErrorCode } from './nativeErrors';
+import { convertToBillingError } from './nativeErrors';
 import { applyStoreTimeout } from './storeTimeout';
 
 export interface StoreAnswer {

@@ -12,7 +12,7 @@ import { createStoreKitAdapter } from './storeKit/storeKitAdapter';
 
 const ANDROID_PACKAGE_NAME = 'app.cairnbook';
 
-export interface StoreBillingOptions {
+interface StoreBillingOptions {
   networkMonitor: NetworkMonitor;
   clock: Clock;
 }

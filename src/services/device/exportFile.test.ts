@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { toFileName } from './exportFile';
+import { createFileName } from './exportFile';
 
 test.each([
   ['Munros, round 2', 'Munros, round 2.pdf'],
@@ -11,17 +11,17 @@ test.each([
   ['first\nsecond\u202Efdp', 'first second fdp.pdf'],
   [' .. ', 'Cairnbook.pdf'],
 ])('names the title %j as %j', (title, expectedFileName) => {
-  expect(toFileName(title, 'pdf')).toBe(expectedFileName);
+  expect(createFileName(title, 'pdf')).toBe(expectedFileName);
 });
 
 test('cuts a long title between code points', () => {
-  expect(toFileName('🗻'.repeat(100), 'png')).toBe(`${'🗻'.repeat(60)}.png`);
+  expect(createFileName('🗻'.repeat(100), 'png')).toBe(`${'🗻'.repeat(60)}.png`);
 });
 
 test('gives any title a visible name of at most 255 bytes with no separator', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'binary', maxLength: 200, size: 'max' }), (title) => {
-      const fileName = toFileName(title, 'pdf');
+      const fileName = createFileName(title, 'pdf');
       expect(fileName).toMatch(/^[^./\\][^/\\]*\.pdf$/);
       expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);
     }),

@@ -9,7 +9,7 @@ const MAX_BASE_NAME_CODE_POINTS = 60;
 const UNSAFE_CHARACTER_PATTERN = /[/\\:*?"<>|%#^`[\]{}\p{Cc}\u202A-\u202E\u2066-\u2069]/gu;
 
 /** Turns the user's `title` into one visible file name. Letters of every script are kept. */
-export function toFileName(title: string, extension: string): string {
+export function createFileName(title: string, extension: string): string {
   const safeTitle = title
     .replace(UNSAFE_CHARACTER_PATTERN, ' ')
     .replace(/\s+/g, ' ')
@@ -28,7 +28,7 @@ export function toFileName(title: string, extension: string): string {
 export function prepareExportFile(title: string, extension: string): File {
   const exportDirectory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   exportDirectory.create({ idempotent: true });
-  const file = new File(exportDirectory, toFileName(title, extension));
+  const file = new File(exportDirectory, createFileName(title, extension));
   if (file.exists) file.delete();
   return file;
 }

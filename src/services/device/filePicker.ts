@@ -5,7 +5,7 @@ import type { FilePicker, PickedFile } from '../filePicker';
 
 const INCOMING_URI_PATTERN = /^(file|content):/;
 
-function toPickedFile(file: File, options: { name: string; isCopy: boolean }): PickedFile {
+function createPickedFile(file: File, options: { name: string; isCopy: boolean }): PickedFile {
   return {
     name: options.name,
     sizeBytes: file.size,
@@ -40,7 +40,7 @@ export function createFilePicker(): FilePicker {
         copyToCacheDirectory: true,
       });
       return (assets ?? []).map(({ uri, name }) =>
-        toPickedFile(new File(uri), { name, isCopy: true }),
+        createPickedFile(new File(uri), { name, isCopy: true }),
       );
     },
 
@@ -50,7 +50,7 @@ export function createFilePicker(): FilePicker {
       }
       const file = new File(uri);
       if (!file.exists) throw new Error(`uri ${uri} does not exist or is not readable`);
-      return toPickedFile(file, { name: file.name, isCopy: isInboxFile(file) });
+      return createPickedFile(file, { name: file.name, isCopy: isInboxFile(file) });
     },
   };
 }

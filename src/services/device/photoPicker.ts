@@ -9,30 +9,25 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 
+import { hasErrorCode } from '../errorCode';
 import type { PhotoPicker, PhotoPickResult, PhotoSource } from '../photoPicker';
 
 // Full quality, because the photo store compresses the image once, after resizing it.
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: 'images', quality: 1 };
 
-function toPickResult(result: ImagePickerResult): PhotoPickResult {
+function convertPickerResult(result: ImagePickerResult): PhotoPickResult {
   const uri = result.assets?.[0]?.uri;
   return uri === undefined ? { outcome: 'cancelled' } : { outcome: 'picked', uri };
-}
-
-function isPermissionError(error: unknown): boolean {
-  return (
-    error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS'
-  );
 }
 
 async function takePhoto(): Promise<PhotoPickResult> {
   const permission = await requestCameraPermissionsAsync();
   if (!permission.granted) return { outcome: 'denied' };
   try {
-    return toPickResult(await launchCameraAsync(PICKER_OPTIONS));
+    return convertPickerResult(await launchCameraAsync(PICKER_OPTIONS));
   } catch (error) {
     // On Android 9 and older, launchCameraAsync also asks for the storage permission.
-    if (isPermissionError(error)) return { outcome: 'denied' };
+    if (hasErrorCode(error, 'ERR_USER_REJECTED_PERMISSIONS')) return { outcome: 'denied' };
     throw error;
   }
 }
@@ -53,7 +48,7 @@ export function createPhotoPicker(): PhotoPicker {
 
     async pickPhoto(source) {
       if (source === 'camera') return takePhoto();
-      return toPickResult(await launchImageLibraryAsync(PICKER_OPTIONS));
+      return convertPickerResult(await launchImageLibraryAsync(PICKER_OPTIONS));
     },
 
     async recoverPendingPhoto() {

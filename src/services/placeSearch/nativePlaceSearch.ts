@@ -1,6 +1,8 @@
 import { requireOptionalNativeModule } from 'expo';
 
+import { hasErrorCode } from '../errorCode';
 import type { NetworkMonitor } from '../networkMonitor';
+import { applyTimeout } from '../timeout';
 import { PlaceSearchError, type Place, type PlaceSearch } from './placeSearch';
 
 export const PLACE_SEARCH_TIMEOUT_MS = 15_000;
@@ -33,23 +35,17 @@ export function createNativePlaceSearch(
         throw new PlaceSearchError('unavailable', 'Module CairnbookPlaceSearch is not linked');
       }
       try {
-        const snapshots = await applyTimeout(nativeModule.searchPlaces(trimmedQuery, languageTag));
+        const snapshots = await applyTimeout(
+          nativeModule.searchPlaces(trimmedQuery, languageTag),
+          PLACE_SEARCH_TIMEOUT_MS,
+          () => new Error(`searchPlaces exceeded ${PLACE_SEARCH_TIMEOUT_MS} ms`),
+        );
         return snapshots.map(convertSnapshot).filter((place) => place.name !== '');
       } catch (error) {
         throw convertNativeError(error, networkMonitor.isOnline());
       }
     },
   };
-}
-
-function applyTimeout<Value>(search: Promise<Value>): Promise<Value> {
-  return new Promise((resolve, reject) => {
-    const timeoutId = setTimeout(
-      () => reject(new Error(`searchPlaces exceeded ${PLACE_SEARCH_TIMEOUT_MS} ms`)),
-      PLACE_SEARCH_TIMEOUT_MS,
-    );
-    search.then(resolve, reject).finally(() => clearTimeout(timeoutId));
-  });
 }
 
 function convertSnapshot({ name, locality, region, country, lat, lon }: PlaceSnapshot): Place {
@@ -64,8 +60,6 @@ function convertSnapshot({ name, locality, region, country, lat, lon }: PlaceSna
 
 /** Geocoders report a rate limit as a network error, so only `isOnline` decides `offline`. */
 function convertNativeError(error: unknown, isOnline: boolean): PlaceSearchError {
-  if (error instanceof Error && 'code' in error && error.code === 'unavailable') {
-    return new PlaceSearchError('unavailable', error.message);
-  }
+  if (hasErrorCode(error, 'unavailable')) return new PlaceSearchError('unavailable', String(error));
   return new PlaceSearchError(isOnline ? 'failed' : 'offline', String(error));
 }

@@ -13,7 +13,11 @@ export class CloudError extends Error {
   }
 }
 
-export interface CloudAccount {
+export function hasCloudErrorCode(error: unknown, code: CloudErrorCode): boolean {
+  return error instanceof CloudError && error.code === code;
+}
+
+interface CloudAccount {
   /** Opaque and stable for one user. A different id means that the account changed. */
   id: string;
 }

@@ -10,7 +10,7 @@ import {
   isPhotoName,
 } from '@/domain/sync/blobNames';
 
-import { type BlobStore, CloudError, type CloudErrorCode } from './blobStore';
+import { type BlobStore, CloudError, hasCloudErrorCode } from './blobStore';
 import { type BlobErrorFilter, createBlobErrorFilter } from './blobErrorFilter';
 
 const CONCURRENT_DOWNLOAD_COUNT = 6;
@@ -19,14 +19,14 @@ const CONCURRENT_DOWNLOAD_COUNT = 6;
 export type HashFunction = (text: string) => Promise<string>;
 
 /** `full` means that the latest upload was refused for lack of space. Downloads still work. */
-export type CloudStatus =
+type CloudStatus =
   { state: 'available' | 'full'; accountId: string } | { state: 'signedOut' | 'offline' };
 
 export interface PulledBatch extends DecodedBatch {
   name: string;
 }
 
-export interface PullHandlers {
+interface PullHandlers {
   applyBatch(batch: PulledBatch): Promise<void>;
   onProgress(completedCount: number, totalCount: number): void;
 }
@@ -49,10 +49,6 @@ export interface SyncStore {
   pushPhoto(photoPath: string, bytes: Uint8Array): Promise<void>;
   pullPhoto(photoPath: string): Promise<Uint8Array>;
   deletePhoto(photoPath: string): Promise<void>;
-}
-
-export function hasCloudErrorCode(error: unknown, ...codes: CloudErrorCode[]): boolean {
-  return error instanceof CloudError && codes.includes(error.code);
 }
 
 export function createSyncStore(blobStore: BlobStore, calculateSha256: HashFunction): SyncStore {

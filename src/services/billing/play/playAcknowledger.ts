@@ -2,7 +2,7 @@ import type { PlayModule } from '../../../../modules/billing';
 
 export const ACKNOWLEDGE_RETRY_DELAYS_MS = [2_000, 10_000, 60_000];
 
-export interface PlayAcknowledger {
+interface PlayAcknowledger {
   /** Runs in the background, so that a failure never withholds a paid purchase. */
   acknowledgePurchase(purchaseToken: string): void;
 }

@@ -2,8 +2,8 @@ import type { Clock } from '@/domain/clock';
 import { deriveEntitlement, type ProProduct } from '@/domain/entitlement';
 
 import type { PlayModule, PlayPurchase, PlayPurchaseRequest } from '../../../../modules/billing';
+import { hasErrorCode } from '../../errorCode';
 import { BillingError, type PurchaseResult } from '../billing';
-import { hasErrorCode } from '../nativeErrors';
 import { PRODUCT_IDS } from '../productIds';
 import type { StoreAdapter } from '../storeAdapter';
 import { applyStoreTimeout } from '../storeTimeout';
@@ -19,7 +19,7 @@ import { getProductType, PLAY_PRODUCT_TYPES, queryOffers } from './playProducts'
 
 const SUBSCRIPTION_CENTER_URL = 'https://play.google.com/store/account/subscriptions';
 
-export interface PlayAdapterOptions {
+interface PlayAdapterOptions {
   clock: Clock;
   packageName: string;
   /** The Play Console's base64 RSA public key. When null, signatures are not checked. */
@@ -54,12 +54,12 @@ export function createPlayAdapter(
 
   /** Verifies `reportedPurchases`, and acknowledges those that are verified and paid. */
   async function acceptPurchases(reportedPurchases: PlayPurchase[]): Promise<PurchaseListing> {
-    const verdicts = await Promise.all(reportedPurchases.map(verifyPurchase));
-    const purchases = reportedPurchases.filter((_, index) => verdicts[index]);
+    const validityFlags = await Promise.all(reportedPurchases.map(verifyPurchase));
+    const purchases = reportedPurchases.filter((_, index) => validityFlags[index]);
     for (const { state, isAcknowledged, purchaseToken } of purchases) {
       if (state === 'purchased' && !isAcknowledged) acknowledger.acknowledgePurchase(purchaseToken);
     }
-    return { purchases, hasUnverifiedPurchase: verdicts.includes(false) };
+    return { purchases, hasUnverifiedPurchase: validityFlags.includes(false) };
   }
 
   async function queryPurchases(): Promise<PurchaseListing> {

@@ -6,7 +6,7 @@ import { PRODUCT_IDS } from '../productIds';
 
 export const PLAY_PRODUCT_TYPES: readonly PlayProductType[] = ['subs', 'inapp'];
 
-export interface PlayOffer {
+interface PlayOffer {
   storeProduct: StoreProduct;
   /** Null for lifetime. */
   offerToken: string | null;

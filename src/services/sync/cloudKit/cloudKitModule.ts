@@ -1,5 +1,5 @@
 /** The case names of `CKAccountStatus`. */
-export type CloudKitAccountStatus =
+type CloudKitAccountStatus =
   'available' | 'noAccount' | 'restricted' | 'temporarilyUnavailable' | 'couldNotDetermine';
 
 /** The case names of `CKError.Code` that the app distinguishes, and `other`. */
@@ -20,7 +20,7 @@ export type CloudKitErrorCode =
   | 'serverRecordChanged'
   | 'other';
 
-export interface CloudKitErrorSnapshot {
+interface CloudKitErrorSnapshot {
   code: CloudKitErrorCode;
   message: string;
   retryAfterSeconds?: number;

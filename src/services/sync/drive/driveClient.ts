@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { CloudError } from '../blobStore';
+import { CloudError, hasCloudErrorCode } from '../blobStore';
 import { parseResponseBody } from './driveResponse';
-import { createDriveTransport, hasCloudErrorCode, type DriveOptions } from './driveTransport';
+import { createDriveTransport, type DriveOptions } from './driveTransport';
 import { uploadFile } from './driveUpload';
 
 const FILES_PATH = '/drive/v3/files';
@@ -24,7 +24,7 @@ const filePageSchema = z.object({
 export type DriveFile = z.infer<typeof fileSchema>;
 
 /** The Drive v3 calls for the app data folder. Every method rejects with `CloudError`. */
-export interface DriveClient {
+interface DriveClient {
   getUserId(): Promise<string>;
   listFiles(): Promise<DriveFile[]>;
   /** Drive allows several files with one name. */

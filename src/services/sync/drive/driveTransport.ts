@@ -1,3 +1,4 @@
+import { applyTimeout } from '../../timeout';
 import { CloudError } from '../blobStore';
 import { convertErrorResponse, type DriveResponse } from './driveResponse';
 import type { AccessTokenSource } from './googleAuthorization';
@@ -14,7 +15,7 @@ export interface DriveOptions {
   tokenSource: AccessTokenSource;
 }
 
-export interface DriveRequest {
+interface DriveRequest {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   url: string;
   headers?: Record<string, string>;
@@ -55,19 +56,18 @@ export function createDriveTransport(options: DriveOptions): DriveTransport {
     return fetchResponse(request, await tokenSource.getAccessToken(), signal);
   }
 
-  function fetchWithTimeout(request: DriveRequest): Promise<DriveResponse> {
+  async function fetchWithTimeout(request: DriveRequest): Promise<DriveResponse> {
     const abortController = new AbortController();
-    return new Promise((resolve, reject) => {
-      const timeoutId = setTimeout(() => {
-        reject(
-          new CloudError('retryLater', `Request exceeded requestTimeoutMs ${requestTimeoutMs}`),
-        );
-        abortController.abort();
-      }, requestTimeoutMs);
-      fetchWithTokenRefresh(request, abortController.signal)
-        .then(resolve, reject)
-        .finally(() => clearTimeout(timeoutId));
-    });
+    try {
+      return await applyTimeout(
+        fetchWithTokenRefresh(request, abortController.signal),
+        requestTimeoutMs,
+        () => new CloudError('retryLater', `Request exceeded requestTimeoutMs ${requestTimeoutMs}`),
+      );
+    } catch (error) {
+      abortController.abort();
+      throw error;
+    }
   }
 
   return {
@@ -85,8 +85,4 @@ export function createDriveTransport(options: DriveOptions): DriveTransport {
       return response;
     },
   };
-}
-
-export function hasCloudErrorCode(error: unknown, code: CloudError['code']): boolean {
-  return error instanceof CloudError && error.code === code;
 }

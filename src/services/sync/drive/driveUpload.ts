@@ -1,9 +1,9 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 
-import { CloudError } from '../blobStore';
+import { CloudError, hasCloudErrorCode } from '../blobStore';
 import { parseResponseBody, type DriveResponse } from './driveResponse';
-import { hasCloudErrorCode, type DriveTransport } from './driveTransport';
+import { type DriveTransport } from './driveTransport';
 
 export const MAX_MULTIPART_BYTES = 5_000_000;
 /** Drive requires a multiple of 256 KiB for every chunk but the last. */

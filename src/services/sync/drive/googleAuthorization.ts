@@ -1,3 +1,4 @@
+import { hasErrorCode } from '../../errorCode';
 import { CloudError } from '../blobStore';
 
 /**
@@ -19,7 +20,7 @@ export interface AccessTokenSource {
   clearAccessToken(accessToken: string): Promise<void>;
 }
 
-export interface GoogleAuthorization extends AccessTokenSource {
+interface GoogleAuthorization extends AccessTokenSource {
   connectAccount(): Promise<boolean>;
 }
 
@@ -55,21 +56,15 @@ export function createGoogleAuthorization(
       try {
         return await requireModule().requestConsent();
       } catch (error) {
-        if (getErrorCode(error) === 'cancelled') return false;
+        if (hasErrorCode(error, 'cancelled')) return false;
         throw convertNativeError(error);
       }
     },
   };
 }
 
-function getErrorCode(error: unknown): unknown {
-  return error instanceof Error && 'code' in error ? error.code : undefined;
-}
-
 function convertNativeError(error: unknown): CloudError {
-  const code = getErrorCode(error);
-  return new CloudError(
-    code === 'offline' || code === 'signedOut' ? code : 'failed',
-    String(error),
-  );
+  if (hasErrorCode(error, 'offline')) return new CloudError('offline', String(error));
+  if (hasErrorCode(error, 'signedOut')) return new CloudError('signedOut', String(error));
+  return new CloudError('failed', String(error));
 }

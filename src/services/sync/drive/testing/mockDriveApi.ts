@@ -20,7 +20,7 @@ export interface MockResponse {
   body?: string | Uint8Array;
 }
 
-export interface MockFile {
+interface MockFile {
   id: string;
   name: string;
   parent: string;

@@ -15,7 +15,7 @@ import {
 } from './mockDriveApi';
 
 /** `dropRequest` closes the socket before the API sees the request, and `dropResponse` after. */
-export type MockFault = MockResponse | 'dropRequest' | 'dropResponse' | 'neverRespond';
+type MockFault = MockResponse | 'dropRequest' | 'dropResponse' | 'neverRespond';
 
 export interface MockDriveServer {
   baseUrl: string;
