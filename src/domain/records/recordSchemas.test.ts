@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { BEN_NEVIS_ID, buildDayOut, buildRoundStart } from '@/testing/builders';
 
 import { indexPeaks } from '../catalog/catalog';
+import { MAX_CUSTOM_LIST_MEMBER_COUNT } from '../lists/customPeak';
 import type { RecordValues } from './logRecord';
 import { parseLogRecord } from './recordSchemas';
 
@@ -19,8 +20,13 @@ const VALUES: RecordValues = {
     holderName: '',
     issuedOn: '2024-06-15',
   },
-  profile: { id: 'profile', holderName: 'Holder' },
+  profile: { id: 'profile', holderName: 'Holder Name' },
 };
+
+const EXCESS_PEAK_IDS = Array.from(
+  { length: MAX_CUSTOM_LIST_MEMBER_COUNT + 1 },
+  (_, index) => `peak-${index}`,
+);
 
 function buildRecord(type: keyof RecordValues, overrides: object = {}) {
   return { type, id: VALUES[type].id, updatedAt: 0, value: { ...VALUES[type], ...overrides } };
@@ -53,6 +59,8 @@ test.each([
   ['a tombstone of a custom peak', { ...buildRecord('customPeak'), value: null }],
   ['a latitude above 90', buildRecord('customPeak', { lat: 91 })],
   ['a custom list without members', buildRecord('customList', { peakIds: [] })],
+  ['a custom list with too many members', buildRecord('customList', { peakIds: EXCESS_PEAK_IDS })],
+  ['a repeated member', buildRecord('customList', { peakIds: [BEN_NEVIS_ID, BEN_NEVIS_ID] })],
   ['a start of round 1', buildRecord('roundStart', { number: 1 })],
   ['a certificate with the id of another round', buildRecord('certificate', { roundNumber: 2 })],
 ])('rejects %s', (_description, record) => {

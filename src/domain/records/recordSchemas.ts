@@ -2,12 +2,7 @@ import { z } from 'zod';
 
 import { DAY_OUT_SOURCES } from '../days/dayOut';
 import { calendarDateSchema, dayOutDetailsSchema } from '../days/dayOutSchema';
-import {
-  MAX_CUSTOM_LIST_MEMBER_COUNT,
-  MAX_CUSTOM_LIST_TITLE_LENGTH,
-  MAX_CUSTOM_PEAK_HEIGHT_M,
-  MAX_CUSTOM_PEAK_NAME_LENGTH,
-} from '../lists/customPeak';
+import { customListDetailsSchema, customPeakDetailsSchema } from '../lists/customListSchema';
 import {
   createCertificateId,
   type LogRecord,
@@ -38,17 +33,11 @@ const VALUE_SCHEMAS: { [Type in RecordType]: z.ZodType<RecordValues[Type]> } = {
     source: z.enum(DAY_OUT_SOURCES),
     createdAt: epochMsSchema,
   }),
-  customPeak: z.strictObject({
-    id: idSchema,
-    name: z.string().min(1).max(MAX_CUSTOM_PEAK_NAME_LENGTH),
-    lat: z.number().min(-90).max(90),
-    lon: z.number().min(-180).max(180),
-    heightM: z.number().min(0).max(MAX_CUSTOM_PEAK_HEIGHT_M),
-  }),
+  customPeak: z.strictObject({ ...customPeakDetailsSchema.shape, id: idSchema }),
   customList: z.strictObject({
+    ...customListDetailsSchema.shape,
     id: idSchema,
-    title: z.string().min(1).max(MAX_CUSTOM_LIST_TITLE_LENGTH),
-    peakIds: peakIdsSchema.max(MAX_CUSTOM_LIST_MEMBER_COUNT),
+    peakIds: customListDetailsSchema.shape.peakIds.pipe(peakIdsSchema),
   }),
   listActivation: z.strictObject({ id: idSchema, activatedAt: epochMsSchema.nullable() }),
   roundStart: z.strictObject({
