@@ -1,12 +1,11 @@
 // Renders the app icons and splash images in assets/images from logo.svg.
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { chromium } from 'playwright-core';
 
+import { launchChromium } from '../e2e/support/launchChromium';
 import { CANVAS_SIZE, drawImages } from './buildIcons/artwork';
 
 const IMAGE_DIRECTORY = join(__dirname, '../assets/images');
-const CHROMIUM_PATH = process.env.CHROMIUM_PATH ?? '/usr/bin/chromium';
 
 function readStonePaths(): string[] {
   const logo = readFileSync(join(IMAGE_DIRECTORY, 'logo.svg'), 'utf8');
@@ -14,7 +13,7 @@ function readStonePaths(): string[] {
 }
 
 async function buildIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: CHROMIUM_PATH });
+  const browser = await launchChromium();
   try {
     const page = await browser.newPage({ viewport: { width: CANVAS_SIZE, height: CANVAS_SIZE } });
     for (const [fileName, content] of Object.entries(drawImages(readStonePaths()))) {
