@@ -39,6 +39,11 @@ describe('on iOS', () => {
     expect(props.onChange).toHaveBeenCalledWith('2026-07-14');
     expect(props.onClose).not.toHaveBeenCalled();
   });
+
+  test('has no maximum date', () => {
+    render(<SystemDatePicker {...buildProps()} />);
+    expect(inlinePicker.mock.lastCall[0].maximumDate).toBeUndefined();
+  });
 });
 
 describe('on Android', () => {
@@ -50,6 +55,11 @@ describe('on Android', () => {
     dialog.open.mock.lastCall[0].onValueChange({}, LATE_EVENING);
     expect(props.onChange).toHaveBeenCalledWith('2026-07-14');
     expect(props.onClose).toHaveBeenCalledTimes(1);
+  });
+
+  test('has no maximum date', () => {
+    render(<SystemDatePicker {...buildProps()} />);
+    expect(dialog.open.mock.lastCall[0].maximumDate).toBeUndefined();
   });
 
   test('closes without a change when dismissed', () => {
