@@ -27,10 +27,10 @@ describe('first launch', () => {
 
   test('stores the name for certificates', async () => {
     const { runtime } = await openOnboarding();
-    await enterText('Name on certificates', ' A. Climber ');
+    await enterText('Name on certificates', ' Holder Name ');
     await pressControl('Choose my lists');
     const profile = await findRecordValue(runtime.logStore.database, 'profile', PROFILE_ID);
-    expect(profile?.holderName).toBe('A. Climber');
+    expect(profile?.holderName).toBe('Holder Name');
   });
 
   test('overrides the device language', async () => {

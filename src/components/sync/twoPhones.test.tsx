@@ -27,7 +27,7 @@ import {
 
 const PHOTO_PATH = 'photos/summit.jpg';
 const PHOTO_BYTES = Uint8Array.of(255, 216, 255);
-const HOLDER_NAME = 'Nan Shepherd';
+const HOLDER_NAME = 'Holder Name';
 const day = buildDayOut({ id: 'day', peakIds: [BEN_NEVIS_ID], notes: 'Clear on top' });
 
 let storage: FakeCloudStorage;
