@@ -27,7 +27,7 @@ export interface FakeBillingState {
   pendingProduct: ProProduct | null;
 }
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   setMode(mode: FakeBillingMode): void;
   /** Acts as a purchase made on another device. A subscription replaces the other one. */
   grantProduct(product: ProProduct): void;
@@ -41,7 +41,7 @@ export interface FakeBilling extends Billing {
   subscribeToState(listener: (state: FakeBillingState) => void): () => void;
 }
 
-export interface FakeBillingOptions {
+interface FakeBillingOptions {
   clock: Clock;
   initialState?: Partial<FakeBillingState>;
 }

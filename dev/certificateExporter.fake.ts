@@ -1,15 +1,15 @@
 import type { CertificateExporter, PdfDocument } from '@/services/certificateExporter';
 
 export const FAKE_EXPORTER_MODES = ['succeed', 'denied', 'fail'] as const;
-export type FakeExporterMode = (typeof FAKE_EXPORTER_MODES)[number];
+type FakeExporterMode = (typeof FAKE_EXPORTER_MODES)[number];
 
-export interface ExportedCertificate {
+interface ExportedCertificate {
   destination: 'sharedPdf' | 'sharedImage' | 'library';
   title: string;
   pdf?: PdfDocument;
 }
 
-export interface FakeCertificateExporter extends CertificateExporter {
+interface FakeCertificateExporter extends CertificateExporter {
   exportedCertificates: ExportedCertificate[];
   setMode(mode: FakeExporterMode): void;
 }

@@ -1,13 +1,8 @@
 import type { FilePicker, PickedFile } from '@/services/filePicker';
 
-export interface FakeFilePicker extends FilePicker {
+interface FakeFilePicker extends FilePicker {
   /** Sets the files that the next pick returns. An incoming URI opens the first. */
   setFiles(files: PickedFile[]): void;
-}
-
-export function createPickedFile(name: string, text: string): PickedFile {
-  const bytes = new TextEncoder().encode(text);
-  return { name, sizeBytes: bytes.length, readBytes: async () => bytes, deleteCopy() {} };
 }
 
 /** Calls `pickRealFiles` when no files are set. */

@@ -1,6 +1,6 @@
 import type { FileSharer, TextFile } from '@/services/fileSharer';
 
-export interface FakeFileSharer extends FileSharer {
+interface FakeFileSharer extends FileSharer {
   sharedFiles: TextFile[];
   setFailing(isFailing: boolean): void;
 }

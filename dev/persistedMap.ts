@@ -1,6 +1,6 @@
 import type { SqlConnection } from '@/db/database';
 
-export interface TextCodec<Value> {
+interface TextCodec<Value> {
   encode(value: Value): string;
   decode(text: string): Value;
 }

@@ -10,11 +10,11 @@ export const FAKE_PHOTO_PICKER_MODES = [
   'cancel',
   'fail',
 ] as const;
-export type FakePhotoPickerMode = (typeof FAKE_PHOTO_PICKER_MODES)[number];
+type FakePhotoPickerMode = (typeof FAKE_PHOTO_PICKER_MODES)[number];
 
 export const SAMPLE_PHOTO_URI = JPEG_DATA_URI_PREFIX + samplePhotos[0];
 
-export interface FakePhotoPicker extends PhotoPicker {
+interface FakePhotoPicker extends PhotoPicker {
   setMode(mode: FakePhotoPickerMode): void;
   /** Acts as a photo that was taken while Android destroyed the activity. */
   setPendingPhoto(uri: string | null): void;

@@ -2,11 +2,11 @@ import type { NetworkMonitor } from '@/services/networkMonitor';
 import { PlaceSearchError, type Place, type PlaceSearch } from '@/services/placeSearch/placeSearch';
 
 export const FAKE_PLACE_SEARCH_MODES = ['succeed', 'empty', 'slow', 'fail'] as const;
-export type FakePlaceSearchMode = (typeof FAKE_PLACE_SEARCH_MODES)[number];
+type FakePlaceSearchMode = (typeof FAKE_PLACE_SEARCH_MODES)[number];
 
-export const SLOW_PLACE_SEARCH_DELAY_MS = 4000;
+const SLOW_PLACE_SEARCH_DELAY_MS = 4000;
 
-export const FAKE_PLACES: readonly Place[] = [
+const FAKE_PLACES: readonly Place[] = [
   {
     name: "Arthur's Seat",
     region: 'Scotland',
@@ -26,7 +26,7 @@ export const FAKE_PLACES: readonly Place[] = [
   { name: 'Uetliberg', region: 'Zurich', country: 'Switzerland', lat: 47.3496, lon: 8.4914 },
 ];
 
-export interface FakePlaceSearch extends PlaceSearch {
+interface FakePlaceSearch extends PlaceSearch {
   getMode(): FakePlaceSearchMode;
   setMode(mode: FakePlaceSearchMode): void;
 }

@@ -2,7 +2,7 @@ import type { SystemLinks } from '@/services/systemLinks';
 
 export const APP_SETTINGS_URL = 'app-settings:';
 
-export interface FakeSystemLinks extends SystemLinks {
+interface FakeSystemLinks extends SystemLinks {
   openedUrls: string[];
 }
 

@@ -1,7 +1,7 @@
 import type { WidgetSnapshot } from '@/domain/widgetSnapshot';
 import type { WidgetPublisher } from '@/services/widgetPublisher';
 
-export interface FakeWidgetPublisher extends WidgetPublisher {
+interface FakeWidgetPublisher extends WidgetPublisher {
   /** Oldest first. */
   publishedSnapshots: WidgetSnapshot[];
   shouldFail: boolean;

@@ -18,7 +18,7 @@ const buildEnvironmentSchema = z.object({
 });
 
 /** The owner's settings, described in docs/release.md. An empty variable counts as unset. */
-export type BuildEnvironment = z.infer<typeof buildEnvironmentSchema>;
+type BuildEnvironment = z.infer<typeof buildEnvironmentSchema>;
 
 // Both stores reject a paywall without these links.
 const REQUIRED_IN_PRODUCTION = ['PRIVACY_URL', 'TERMS_URL'] as const;

@@ -24,7 +24,7 @@ const PRODUCTION_ENVIRONMENT = {
 };
 
 /** The directory of each native dependency that a platform links, keyed by package name. */
-export type LinkedPackages = Map<string, string>;
+type LinkedPackages = Map<string, string>;
 
 export interface GeneratedProject {
   directory: string;

@@ -1,6 +1,6 @@
 import { type PeakList, selectActiveLists } from './lists/peakList';
 
-export const FREE_ACTIVE_LIST_COUNT = 2;
+const FREE_ACTIVE_LIST_COUNT = 2;
 
 export const PRO_FEATURES = [
   'moreLists',
@@ -23,7 +23,7 @@ export type GatedAction =
   | { type: 'logDay'; peakIds: readonly string[] }
   | { type: 'useFeature'; feature: ProFeature };
 
-export interface AccessContext {
+interface AccessContext {
   isPro: boolean;
   lists: readonly PeakList[];
 }

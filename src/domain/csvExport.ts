@@ -31,7 +31,7 @@ export interface CsvExportInput {
   getListTitle(list: PeakList): string;
 }
 
-export interface CsvExportOptions {
+interface CsvExportOptions {
   /** Awaited between slices of work, so that the JavaScript thread stays responsive. */
   yieldToEventLoop(): Promise<void>;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const SUBSCRIPTION_PRODUCTS = ['monthly', 'annual'] as const;
+const SUBSCRIPTION_PRODUCTS = ['monthly', 'annual'] as const;
 export const PRO_PRODUCTS = [...SUBSCRIPTION_PRODUCTS, 'lifetime'] as const;
 
 export type SubscriptionProduct = (typeof SUBSCRIPTION_PRODUCTS)[number];

@@ -19,7 +19,7 @@ export interface WidgetContent {
   filledFraction: number;
 }
 
-export interface WidgetTimelineEntry {
+interface WidgetTimelineEntry {
   /** Epoch milliseconds. */
   startsAt: number;
   content: WidgetContent;

@@ -1,7 +1,7 @@
 import type { Coordinates } from '../catalog/types';
 import { parseDecimalText } from '../decimalText';
 
-export type CoordinateAxis = keyof Coordinates;
+type CoordinateAxis = keyof Coordinates;
 
 interface Angle {
   degrees: number;

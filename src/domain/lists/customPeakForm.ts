@@ -6,7 +6,7 @@ import { formatCoordinateText, parseCoordinateText } from './coordinateText';
 import { customPeakDetailsSchema } from './customListSchema';
 import { formatHeightText, parseHeightText } from './heightText';
 
-export type CustomPeakDetails = Omit<CustomPeak, 'id'>;
+type CustomPeakDetails = Omit<CustomPeak, 'id'>;
 
 /** The text of each input. The text of `heightM` is in the user's unit. */
 export type CustomPeakFormValues = Record<keyof CustomPeakDetails, string>;

@@ -50,7 +50,7 @@ export interface Certificate {
 export const PROFILE_ID = 'profile';
 export const MAX_HOLDER_NAME_LENGTH = 80;
 
-export interface Profile {
+interface Profile {
   id: typeof PROFILE_ID;
   holderName: string;
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { LogRecord } from '../records/logRecord';
 import { parseLogRecord } from '../records/recordSchemas';
 
-export const BATCH_FORMAT_VERSION = 1;
+const BATCH_FORMAT_VERSION = 1;
 
 // These bound the time for which applying one batch blocks the JavaScript thread.
 export const MAX_BATCH_RECORD_COUNT = 200;

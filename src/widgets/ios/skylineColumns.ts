@@ -1,8 +1,7 @@
 import { SKYLINE_HEIGHT, SKYLINE_WIDTH } from '@/domain/lists/skyline';
 import type { WidgetContent } from '@/domain/widgetSnapshot';
 
-export type ChartColorToken =
-  'chartUnfilled' | 'chartUnfilledShade' | 'chartFilled' | 'chartFilledShade';
+type ChartColorToken = 'chartUnfilled' | 'chartUnfilledShade' | 'chartFilled' | 'chartFilledShade';
 
 /** A mountain's triangle from its start foot to `endX`, which is relative to the summit. */
 export interface MountainLayer {
