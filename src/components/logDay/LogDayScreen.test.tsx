@@ -90,6 +90,14 @@ test('saves the weather with a negative decimal temperature', async () => {
   expect(await readDays()).toMatchObject([{ weatherCondition: 'snow', temperatureC: -3.5 }]);
 });
 
+test('the temperature keeps its minus sign on the left in any layout direction', async () => {
+  await openForm();
+  expect(screen.getByLabelText('Temperature in °C')).toHaveStyle({
+    direction: 'ltr',
+    writingDirection: 'ltr',
+  });
+});
+
 test('saves both a companion chip and the text still in the input', async () => {
   const { readDays } = await openForm();
   await enterText('Add a companion', 'Dad;Hill club');

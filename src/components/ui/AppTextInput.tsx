@@ -12,6 +12,9 @@ export const SIGNED_DECIMAL_KEYBOARD =
 /** 30% in hexadecimal. iOS fades the selection's highlight itself, and Android draws it as given. */
 const HIGHLIGHT_ALPHA = Platform.OS === 'android' ? '4D' : '';
 
+/** Without it, a right-to-left layout shows -4 as 4-. Android reads `direction`, iOS `writingDirection`. */
+const SIGNED_DECIMAL_STYLE = { direction: 'ltr', writingDirection: 'ltr' } as const;
+
 export interface AppTextInputProps extends Omit<TextInputProps, 'style' | 'value'> {
   /** The accessible name. */
   label: string;
@@ -31,6 +34,7 @@ export function AppTextInput({ label, className = '', ...inputProps }: AppTextIn
         color: palette.text,
         // Unlike Text, TextInput does not mirror its alignment.
         textAlign: direction === 'rtl' ? 'right' : 'left',
+        ...(inputProps.keyboardType === SIGNED_DECIMAL_KEYBOARD && SIGNED_DECIMAL_STYLE),
         ...getFontStyle('input', inputProps.value || (inputProps.placeholder ?? '')),
       }}
       placeholderTextColor={palette.textMuted}
