@@ -1,4 +1,4 @@
-import { TYPOGRAPHY } from '@/theme/fonts';
+import { getTallLineHeight, type TextVariant, TYPOGRAPHY } from '@/theme/fonts';
 
 import type { FakeAccessibilityMonitor } from '../accessibilityMonitor.fake';
 
@@ -13,7 +13,11 @@ function createFontScaleRules(fontScale: number): string {
   return Object.entries(TYPOGRAPHY)
     .map(([variant, { size, lineHeight, maxScale }]) => {
       const scale = Math.min(fontScale, maxScale);
-      return `html .text-${variant} { font-size: ${size * scale}px; line-height: ${lineHeight * scale}px; }`;
+      const tallLineHeight = getTallLineHeight(variant as TextVariant);
+      return `
+        html .text-${variant} { font-size: ${size * scale}px; line-height: ${lineHeight * scale}px; }
+        html .text-${variant}[style*='line-height: ${tallLineHeight}px'] { line-height: ${tallLineHeight * scale}px !important; }
+      `;
     })
     .join('\n');
 }

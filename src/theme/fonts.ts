@@ -66,3 +66,16 @@ export function getFontStyle(variant: TextVariant, text: string): TextStyle {
     ? { fontFamily: font.family, letterSpacing: LABEL_LETTER_SPACING, textTransform: 'uppercase' }
     : { fontFamily: font.family };
 }
+
+// A letter of Arabic script, of an Indic script, or of Thai or Lao.
+const TALL_SCRIPT_PATTERN = /(?=\p{L})[\u0600-\u06ff\u0900-\u0eff]/u;
+const TALL_LINE_HEIGHT_RATIO = 1.5;
+
+export function getTallLineHeight(variant: TextVariant): number {
+  return Math.ceil(TYPOGRAPHY[variant].size * TALL_LINE_HEIGHT_RATIO);
+}
+
+/** Returns a taller line when `text` stacks marks above and below its letters, which a phone would clip. */
+export function getLineHeightStyle(variant: TextVariant, text: string): TextStyle {
+  return TALL_SCRIPT_PATTERN.test(text) ? { lineHeight: getTallLineHeight(variant) } : {};
+}

@@ -1,5 +1,5 @@
 import { type ColorToken, PALETTES } from './colors';
-import { getFontStyle } from './fonts';
+import { getFontStyle, getLineHeightStyle } from './fonts';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const MIN_GRAPHIC_CONTRAST = 3;
@@ -71,5 +71,15 @@ describe('getFontStyle', () => {
 
   test('does not letter-space a label in a joining script', () => {
     expect(getFontStyle('label', 'الارتفاع').letterSpacing).toBeUndefined();
+  });
+});
+
+describe('getLineHeightStyle', () => {
+  test.each(['ที่นี่', 'चोटियाँ', 'சிகரம்', 'يوميات'])('gives %s a taller line', (text) => {
+    expect(getLineHeightStyle('title', text)).toEqual({ lineHeight: 33 });
+  });
+
+  test.each(['Ben Nevis', '富士山', 'פסגות', '۲۸۲'])('keeps the default line for %s', (text) => {
+    expect(getLineHeightStyle('title', text)).toEqual({});
   });
 });

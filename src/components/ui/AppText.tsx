@@ -2,7 +2,7 @@ import { Children } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { type ColorToken, usePalette } from '@/theme/colors';
-import { getFontStyle, type TextVariant, TYPOGRAPHY } from '@/theme/fonts';
+import { getFontStyle, getLineHeightStyle, type TextVariant, TYPOGRAPHY } from '@/theme/fonts';
 
 // React Native mirrors left and right in a right-to-left layout.
 const ALIGNMENT_CLASSES = { start: 'text-left', center: 'text-center', end: 'text-right' };
@@ -31,7 +31,12 @@ export function AppText({
   return (
     <Text
       className={`text-${variant} ${ALIGNMENT_CLASSES[align]} ${className}`}
-      style={{ color: palette[color], ...getFontStyle(variant, text), ...style }}
+      style={{
+        color: palette[color],
+        ...getFontStyle(variant, text),
+        ...getLineHeightStyle(variant, text),
+        ...style,
+      }}
       maxFontSizeMultiplier={TYPOGRAPHY[variant].maxScale}
       {...textProps}
     >
