@@ -57,6 +57,14 @@ test('keeps the Gregorian year in Persian, in Persian digits', () => {
   expect(buildFormatter('fa').formatCalendarDate('2026-08-02')).toContain('۲۰۲۶');
 });
 
+test('writes a Persian month name in full', () => {
+  expect(buildFormatter('fa').formatCalendarDate('2026-09-02')).toBe('۲ سپتامبر ۲۰۲۶');
+});
+
+test('writes the day and the year of a Hindi date in the same digits', () => {
+  expect(buildFormatter('hi').formatCalendarDate('2026-08-12', 'long')).toBe('12 अगस्त, 2026');
+});
+
 test('converts a height to whole feet', () => {
   expect(buildFormatter('en', 'US', 'ft').formatHeight(4401.2)).toBe('14,440 ft');
 });
@@ -86,6 +94,29 @@ test('isolates an inserted name in a right-to-left language', () => {
   expect(createTranslator('he').t('common.addNamed', { name: 'Ben Nevis' })).toContain(
     '\u2068Ben Nevis\u2069',
   );
+});
+
+test('leaves an unsigned number attached to its percent sign in a right-to-left language', () => {
+  expect(createTranslator('he').t('paywall.saving', { percent: 45 })).toContain(' 45%');
+});
+
+test('isolates a negative temperature in a right-to-left language', () => {
+  expect(buildFormatter('ar').formatTemperature(-4)).toMatch(/^\u2068\u200e?−4\u2069/);
+});
+
+test('starts joined parts with a right-to-left mark in a right-to-left language', () => {
+  expect(buildFormatter('he').joinDetails(['Ben Nevis', 'Dad'])).toBe(
+    '\u200f\u2068Ben Nevis\u2069 · \u2068Dad\u2069',
+  );
+});
+
+test('joins absent parts to an empty string in a right-to-left language', () => {
+  expect(buildFormatter('he').joinDetails([null, ''])).toBe('');
+});
+
+test.each<LanguageTag>(['ar', 'fa', 'he'])('a period in %s reads right to left', (languageTag) => {
+  const period = { start: '2019', end: '2026' };
+  expect(createTranslator(languageTag).t('rounds.period', period)).toBe('\u200f2019 – 2026');
 });
 
 test('inserts markup and translation syntax as plain text', () => {

@@ -15,8 +15,17 @@ import { getIntlLocale, LANGUAGES, type LanguageTag } from './languages';
 
 /** date-fns patterns. In British English: 2 Aug 2026; 2 August 2026; Sunday, 2 August 2026. */
 const DATE_PATTERNS = { short: 'PP', long: 'PPP', full: 'PPPP', month: 'LLL', day: 'd' };
+/** Persian does not abbreviate month names, but date-fns cuts them to three letters. */
+const PERSIAN_DATE_PATTERNS = { ...DATE_PATTERNS, short: 'PPP', month: 'LLLL' };
 const MONTH_FIRST_REGION_CODES = ['US', 'CA', 'PH'];
 const COORDINATE_DIGITS = { minimumFractionDigits: 4, maximumFractionDigits: 4 };
+const RIGHT_TO_LEFT_MARK = '\u200f';
+const DEVANAGARI_DIGITS = '०१२३४५६७८९';
+
+/** date-fns writes the day of a long Hindi date in Devanagari digits, beside a year in ASCII digits. */
+function replaceDevanagariDigits(text: string): string {
+  return text.replace(/[०-९]/g, (digit) => String(DEVANAGARI_DIGITS.indexOf(digit)));
+}
 
 export interface FormatterOptions {
   t: TFunction;
@@ -31,6 +40,7 @@ export type Formatter = ReturnType<typeof createFormatter>;
 export function createFormatter({ t, languageTag, regionCode, heightUnit }: FormatterOptions) {
   const isAmerican = languageTag === 'en' && MONTH_FIRST_REGION_CODES.includes(regionCode ?? '');
   const dateLocale = DATE_LOCALE_LOADERS[isAmerican ? 'en-US' : languageTag]();
+  const datePatterns = languageTag === 'fa' ? PERSIAN_DATE_PATTERNS : DATE_PATTERNS;
   const intlLocale = getIntlLocale(languageTag);
   const numberFormat = new Intl.NumberFormat(intlLocale, { maximumFractionDigits: 1 });
   const coordinateFormat = new Intl.NumberFormat(intlLocale, COORDINATE_DIGITS);
@@ -41,12 +51,16 @@ export function createFormatter({ t, languageTag, regionCode, heightUnit }: Form
   /** Rewrites ASCII digits in the locale's own, with no grouping: for years, dates and times. */
   const localizeDigits = (text: string | number) =>
     String(text).replace(/\d/g, (digit) => digits[Number(digit)] ?? digit);
+  const formatDate = (date: Date | number, pattern: string) =>
+    localizeDigits(replaceDevanagariDigits(format(date, pattern, { locale: dateLocale })));
   const formatTemperature = (temperatureC: number) =>
     t('units.celsius', { value: formatNumber(temperatureC).replace('-', '−') });
 
   function joinParts(parts: readonly (string | null | undefined)[], separator: string): string {
     const presentParts = parts.filter((part): part is string => Boolean(part));
-    return (direction === 'rtl' ? presentParts.map(isolateText) : presentParts).join(separator);
+    if (direction === 'ltr' || presentParts.length === 0) return presentParts.join(separator);
+    // A paragraph takes its direction from the first letter or mark outside any isolate.
+    return RIGHT_TO_LEFT_MARK + presentParts.map(isolateText).join(separator);
   }
   /** Joins the non-empty `parts` as a list: names, or the phrases of an accessible label. */
   const joinList = (parts: readonly (string | null | undefined)[]) =>
@@ -75,9 +89,8 @@ export function createFormatter({ t, languageTag, regionCode, heightUnit }: Form
       list.kind === 'custom' ? t('lists.customRegion') : t(`builtInLists.${list.id}.region`),
 
     formatCalendarDate: (date: CalendarDate, style: keyof typeof DATE_PATTERNS = 'short') =>
-      localizeDigits(format(toLocalDate(date), DATE_PATTERNS[style], { locale: dateLocale })),
-    formatDateTime: (epochMs: number) =>
-      localizeDigits(format(epochMs, 'PPp', { locale: dateLocale })),
+      formatDate(toLocalDate(date), datePatterns[style]),
+    formatDateTime: (epochMs: number) => formatDate(epochMs, 'PPp'),
     /** Formats a height or a short distance in the user's unit, rounded to a whole number. */
     formatHeight: (heightM: number): string =>
       t(`units.${heightUnit}`, {

@@ -6,10 +6,16 @@ import { loadPluralRules } from './pluralRules';
 
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
+const UNSIGNED_NUMBER_PATTERN = /^[\p{Nd}.,\u066b\u066c]+$/u;
 
 /** Keeps a left-to-right name from reordering the right-to-left text around it. */
 export function isolateText(text: string): string {
   return FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
+}
+
+/** An isolate would detach an unsigned number from an adjacent sign: 45% would read %45 in Hebrew. */
+function isolateUnlessNumber(value: string): string {
+  return UNSIGNED_NUMBER_PATTERN.test(value) ? value : isolateText(value);
 }
 
 /** Returns an i18next instance that holds the messages of `languageTag` and of no other locale. */
@@ -23,7 +29,10 @@ export function createTranslator(languageTag: LanguageTag): i18n {
     initAsync: false,
     resources: { [pluralLocale]: { translation: loadMessages(languageTag) } },
     // React Native renders plain text, so the escape hook is free to isolate each inserted value.
-    interpolation: { escapeValue: LANGUAGES[languageTag].direction === 'rtl', escape: isolateText },
+    interpolation: {
+      escapeValue: LANGUAGES[languageTag].direction === 'rtl',
+      escape: isolateUnlessNumber,
+    },
   });
 
   const numberFormat = new Intl.NumberFormat(getIntlLocale(languageTag));

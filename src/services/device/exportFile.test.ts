@@ -9,6 +9,7 @@ test.each([
   ['../../SQLite/log', 'SQLite log.pdf'],
   ['<b>& 100% "done"?', 'b & 100 done.pdf'],
   ['first\nsecond\u202Efdp', 'first second fdp.pdf'],
+  ['\u200F\u2068Munros\u2069', 'Munros.pdf'],
   [' .. ', 'Cairnbook.pdf'],
 ])('names the title %j as %j', (title, expectedFileName) => {
   expect(createFileName(title, 'pdf')).toBe(expectedFileName);

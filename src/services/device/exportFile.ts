@@ -5,8 +5,8 @@ const FALLBACK_BASE_NAME = 'Cairnbook';
 // At most 4 bytes each in UTF-8, which leaves room for the extension in a 255-byte file name.
 const MAX_BASE_NAME_CODE_POINTS = 60;
 // Path separators, characters that file systems or URI parsers reserve, control characters, and
-// the bidirectional overrides that can disguise an extension.
-const UNSAFE_CHARACTER_PATTERN = /[/\\:*?"<>|%#^`[\]{}\p{Cc}\u202A-\u202E\u2066-\u2069]/gu;
+// the bidirectional controls that can disguise an extension.
+const UNSAFE_CHARACTER_PATTERN = /[/\\:*?"<>|%#^`[\]{}\p{Cc}\u200F\u202A-\u202E\u2066-\u2069]/gu;
 
 /** Turns the user's `title` into one visible file name. Letters of every script are kept. */
 export function createFileName(title: string, extension: string): string {
