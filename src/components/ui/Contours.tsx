@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { type ColorScheme, PALETTES, useActiveScheme } from '@/theme/colors';
 
-export const CONTOUR_VIEW_BOX = '8 8 400 240';
+const CONTOUR_VIEW_BOX = '8 8 400 240';
 export const CONTOUR_OPACITY = 0.3;
 
 /** Returns one of the three contour drawings. Any non-negative `patternIndex` is valid. */

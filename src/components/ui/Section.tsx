@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from './AppText';
 
-export function SectionTitle({ title }: { title: string }) {
+function SectionTitle({ title }: { title: string }) {
   return (
     <AppText role="heading" variant="label" color="textMuted" className="px-1">
       {title}
