@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { DisplayHeading } from '@/components/ui/DisplayHeading';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import type { CompletedRound } from '@/domain/certificates/completedRounds';
@@ -35,9 +36,7 @@ export function LockedCertificateScreen({ completedRound }: { completedRound: Co
           <AppText variant="label" color="accent" align="center">
             {t('rounds.completeTitle', { number: completedRound.round.number })}
           </AppText>
-          <AppText role="heading" variant="display" align="center">
-            {listTitle}
-          </AppText>
+          <DisplayHeading align="center">{listTitle}</DisplayHeading>
           <AppText color="textMuted" align="center" className="pb-5">
             {t('certificates.locked')}
           </AppText>

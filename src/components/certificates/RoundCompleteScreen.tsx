@@ -13,6 +13,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
 import { Contours } from '@/components/ui/Contours';
+import { DisplayHeading } from '@/components/ui/DisplayHeading';
 import { Icon } from '@/components/ui/Icon';
 import { navigateBack } from '@/components/ui/NavigationBar';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
@@ -76,9 +77,7 @@ function Celebration({ completedRound }: { completedRound: CompletedRound }) {
           <AppText variant="label" color="accent" align="center">
             {status}
           </AppText>
-          <AppText role="heading" variant="display" align="center">
-            {listTitle}
-          </AppText>
+          <DisplayHeading align="center">{listTitle}</DisplayHeading>
           <AppText color="textMuted" align="center">
             {t('completion.congratulations')}
           </AppText>

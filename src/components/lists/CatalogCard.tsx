@@ -15,7 +15,9 @@ import { useIsLargeText } from '@/hooks/device';
 import { useListProgress } from '@/hooks/lists';
 import { openList } from '@/hooks/navigation';
 import { useFormatter } from '@/hooks/runtime';
+import { GUTTER } from '@/theme/sizes';
 
+import { getTitleMinWidth } from './titleWidth';
 import { useAddList } from './useAddList';
 import { useRoundText } from './useRoundText';
 
@@ -43,6 +45,7 @@ export function CatalogCard({ list }: { list: PeakList }) {
           label={joinList([title, summary, description, progress])}
           onPress={() => openList(list.id)}
           className={`gap-1 px-4 pb-2 pt-3.5 active:opacity-70 ${isLargeText ? 'w-full' : 'grow basis-44'}`}
+          style={{ minWidth: getTitleMinWidth(title) + 2 * GUTTER }}
         >
           <AppText variant="label" color="textMuted">
             {summary}

@@ -14,6 +14,7 @@ import { useAccess } from '@/hooks/access';
 import { useIsLargeText } from '@/hooks/device';
 import { useFormatter } from '@/hooks/runtime';
 
+import { getTitleMinWidth } from './titleWidth';
 import { useRoundText } from './useRoundText';
 
 interface RoundCardProps {
@@ -46,8 +47,13 @@ export function RoundCard({ list, round, onPress }: RoundCardProps) {
 
   const card = (
     <Card contourPatternIndex={list.peakIds.length}>
-      <View className={`gap-x-3 gap-y-1 px-4 pb-1 pt-3.5 ${isLargeText ? '' : 'flex-row'}`}>
-        <View className={`items-start gap-1 ${isLargeText ? '' : 'flex-1'}`}>
+      <View
+        className={`gap-x-3 gap-y-1 px-4 pb-1 pt-3.5 ${isLargeText ? '' : 'flex-row flex-wrap'}`}
+      >
+        <View
+          className={`items-start gap-1 ${isLargeText ? '' : 'flex-1'}`}
+          style={{ minWidth: getTitleMinWidth(getListTitle(list)) }}
+        >
           <AppText variant="label" color="textMuted">
             {joinDetails([getListRegion(list), preventWrapping(roundText.getName(round))])}
           </AppText>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { DisplayHeading } from '@/components/ui/DisplayHeading';
 import { navigateBack, NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { PRO_FEATURES } from '@/domain/access';
@@ -49,9 +50,7 @@ export function PaywallScreen() {
           <View className="flex-row">
             <Badge label={t('paywall.name')} tone="accent" />
           </View>
-          <AppText role="heading" variant="display">
-            {t(`paywall.headline.${headline}`)}
-          </AppText>
+          <DisplayHeading>{t(`paywall.headline.${headline}`)}</DisplayHeading>
           <AppText color="textMuted">{entitlement.pro ? detail : t('paywall.freeTier')}</AppText>
         </View>
         {problem && <SubscriptionNotice problem={problem} />}

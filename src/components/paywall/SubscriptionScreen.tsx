@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card, RowCard } from '@/components/ui/Card';
+import { DisplayHeading } from '@/components/ui/DisplayHeading';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
@@ -39,9 +40,7 @@ export function SubscriptionScreen() {
                 tone={entitlement.pro ? 'accent' : 'neutral'}
               />
             </View>
-            <AppText role="heading" variant="display">
-              {name}
-            </AppText>
+            <DisplayHeading>{name}</DisplayHeading>
             <AppText color="textMuted">{detail}</AppText>
           </View>
           {!entitlement.pro && !problem && (

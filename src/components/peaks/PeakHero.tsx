@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { DisplayHeading } from '@/components/ui/DisplayHeading';
 import type { Peak } from '@/domain/catalog/types';
 import { useAscentIndex } from '@/hooks/ascents';
 import { useIsLargeText } from '@/hooks/device';
@@ -30,9 +31,7 @@ export function PeakHero({ peak }: { peak: Peak }) {
         )}
       </View>
       <View>
-        <AppText role="heading" variant="display">
-          {getName(peak)}
-        </AppText>
+        <DisplayHeading>{getName(peak)}</DisplayHeading>
         {subtitle !== null && <AppText color="textMuted">{subtitle}</AppText>}
       </View>
       <View

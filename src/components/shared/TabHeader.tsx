@@ -4,7 +4,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { DisplayHeading } from '@/components/ui/DisplayHeading';
 import { IconButton } from '@/components/ui/IconButton';
 
 /** The title of a tab with the Settings button. `children` are further IconButtons. */
@@ -12,9 +12,7 @@ export function TabHeader({ title, children }: PropsWithChildren<{ title: string
   const { t } = useTranslation();
   return (
     <View className="flex-row flex-wrap-reverse items-center justify-end gap-x-2 px-4 pb-3 pt-2">
-      <AppText role="heading" variant="display" className="max-w-full grow">
-        {title}
-      </AppText>
+      <DisplayHeading className="max-w-full grow">{title}</DisplayHeading>
       <View className="flex-row gap-2">
         {children}
         <IconButton

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/device';
+
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -16,11 +18,13 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  // Long labels wrap inside their segments. Large text needs a row for each segment instead.
+  const wrapClass = useIsLargeText() ? 'flex-wrap' : '';
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row flex-wrap rounded-control bg-surfaceMuted"
+      className={`flex-row rounded-control bg-surfaceMuted ${wrapClass}`}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -32,7 +36,7 @@ export function SegmentedControl<Value extends string>({
             label={option.label}
             isSelected={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-target max-w-full grow p-[3px] active:opacity-70"
+            className="min-h-target max-w-full shrink grow p-[3px] active:opacity-70"
           >
             <View className={`grow justify-center rounded-[9px] border px-1.5 ${stateClasses}`}>
               <AppText variant="control" color={isSelected ? 'text' : 'textMuted'} align="center">

@@ -66,31 +66,33 @@ export function Snackbar() {
         <AppText
           variant="control"
           color="background"
-          className={action && isLargeText ? 'w-full pe-4 pt-3.5' : 'flex-1 py-3.5'}
+          className={action && isLargeText ? 'w-full pe-4 pt-3.5' : 'grow basis-40 py-3.5 pe-2'}
         >
           {message}
         </AppText>
-        {action && (
+        <View className="max-w-full flex-row items-center">
+          {action && (
+            <Touchable
+              label={action.label}
+              onPress={() => {
+                hideSnackbar();
+                action.onPress();
+              }}
+              className="min-h-target min-w-target shrink justify-center px-2 py-2 active:opacity-70"
+            >
+              <AppText variant="heading" color="background" className="underline">
+                {action.label}
+              </AppText>
+            </Touchable>
+          )}
           <Touchable
-            label={action.label}
-            onPress={() => {
-              hideSnackbar();
-              action.onPress();
-            }}
-            className="min-h-target min-w-target justify-center px-2 py-2 active:opacity-70"
+            label={t('common.dismiss')}
+            onPress={hideSnackbar}
+            className="h-target w-target items-center justify-center active:opacity-70"
           >
-            <AppText variant="heading" color="background" className="underline">
-              {action.label}
-            </AppText>
+            <Icon icon={X} color="background" size={18} />
           </Touchable>
-        )}
-        <Touchable
-          label={t('common.dismiss')}
-          onPress={hideSnackbar}
-          className="h-target w-target items-center justify-center active:opacity-70"
-        >
-          <Icon icon={X} color="background" size={18} />
-        </Touchable>
+        </View>
       </View>
     </View>
   );

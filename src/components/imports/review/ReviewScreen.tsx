@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { navigateBack, NavigationBar } from '@/components/ui/NavigationBar';
+import { preventWrapping } from '@/components/ui/preventWrapping';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
@@ -86,7 +87,7 @@ export function ReviewScreen({
 
   const selectionText = joinDetails([
     t('common.ascentCount', { count: selectedAscentCount }),
-    t('common.dayCount', { count: selectedDayCount }),
+    preventWrapping(t('common.dayCount', { count: selectedDayCount })),
   ]);
   const header = (
     <View className="gap-3">
