@@ -105,9 +105,17 @@ test('isolates a negative temperature in a right-to-left language', () => {
 });
 
 test('starts joined parts with a right-to-left mark in a right-to-left language', () => {
-  expect(buildFormatter('he').joinDetails(['Ben Nevis', 'Dad'])).toBe(
-    '\u200f\u2068Ben Nevis\u2069 · \u2068Dad\u2069',
+  expect(buildFormatter('he').joinDetails(['Ben Nevis', 'שלג'])).toBe(
+    '\u200f\u2068Ben Nevis\u2069 · \u2068שלג\u2069',
   );
+});
+
+test('joins Latin names left to right in a right-to-left language', () => {
+  expect(buildFormatter('ar').joinList(['Conival', 'Ben More'])).toBe('Conival, Ben More');
+});
+
+test('returns a single part unchanged in a right-to-left language', () => {
+  expect(buildFormatter('he').joinList(['שלג', null])).toBe('שלג');
 });
 
 test('joins absent parts to an empty string in a right-to-left language', () => {

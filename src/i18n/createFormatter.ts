@@ -5,12 +5,12 @@ import { type CalendarDate, toLocalDate } from '@/domain/calendarDate';
 import { findPeakRange } from '@/domain/catalog/catalog';
 import { getLocalizedName } from '@/domain/catalog/names';
 import type { Coordinates, NamedEntity, Peak } from '@/domain/catalog/types';
+import { DATE_LOCALE_LOADERS } from '@/domain/dateLocales';
 import type { DayOutDetails } from '@/domain/days/dayOut';
 import type { PeakList } from '@/domain/lists/peakList';
 import { convertFromMetres, type HeightUnit } from '@/domain/units';
 
 import { isolateText } from './createTranslator';
-import { DATE_LOCALE_LOADERS } from './dateLocales';
 import { getIntlLocale, LANGUAGES, type LanguageTag } from './languages';
 
 /** date-fns patterns. In British English: 2 Aug 2026; 2 August 2026; Sunday, 2 August 2026. */
@@ -20,6 +20,8 @@ const PERSIAN_DATE_PATTERNS = { ...DATE_PATTERNS, short: 'PPP', month: 'LLLL' };
 const MONTH_FIRST_REGION_CODES = ['US', 'CA', 'PH'];
 const COORDINATE_DIGITS = { minimumFractionDigits: 4, maximumFractionDigits: 4 };
 const RIGHT_TO_LEFT_MARK = '\u200f';
+const RIGHT_TO_LEFT_SCRIPT_PATTERN = /[\u0590-\u06ff]/;
+const ARABIC_COMMA = '،';
 const DEVANAGARI_DIGITS = '०१२३४५६७८९';
 
 /** date-fns writes the day of a long Hindi date in Devanagari digits, beside a year in ASCII digits. */
@@ -58,7 +60,11 @@ export function createFormatter({ t, languageTag, regionCode, heightUnit }: Form
 
   function joinParts(parts: readonly (string | null | undefined)[], separator: string): string {
     const presentParts = parts.filter((part): part is string => Boolean(part));
-    if (direction === 'ltr' || presentParts.length === 0) return presentParts.join(separator);
+    if (direction === 'ltr' || presentParts.length <= 1) return presentParts.join(separator);
+    // A line of Latin names stays left to right, so that a name that wraps remains in one piece.
+    if (!RIGHT_TO_LEFT_SCRIPT_PATTERN.test(presentParts.join(''))) {
+      return presentParts.join(separator.replace(ARABIC_COMMA, ','));
+    }
     // A paragraph takes its direction from the first letter or mark outside any isolate.
     return RIGHT_TO_LEFT_MARK + presentParts.map(isolateText).join(separator);
   }
