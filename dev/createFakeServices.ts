@@ -58,6 +58,7 @@ export function createFakeServices<AnyClock extends Clock>({
     fileSharer: createFakeFileSharer(),
     certificateExporter: createFakeCertificateExporter(),
     TileMap: null as Services['TileMap'],
+    loadOutlineTiles: (async () => []) as Services['loadOutlineTiles'],
     billing: createFakeBilling({ clock, initialState: billingState }),
     placeSearch: createFakePlaceSearch(networkMonitor),
     cloudProvider: cloud.provider,

@@ -1,2 +1,7 @@
 /// <reference types="expo/types" />
 /// <reference types="nativewind/types" />
+
+declare module '*.tiles' {
+  const assetId: number;
+  export default assetId;
+}

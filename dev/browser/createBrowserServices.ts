@@ -1,4 +1,6 @@
+import outlinesAsset from '@assets/map/outlines.tiles';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Asset } from 'expo-asset';
 import { randomUUID } from 'expo-crypto';
 
 import type { SqlConnection } from '@/db/database';
@@ -27,6 +29,9 @@ export async function createBrowserServices(
   const photoStore = createFakePhotoStore(
     await openPersistedMap(fakesConnection, 'photos', { encode: String, decode: String }),
   );
+  const outlineTiles = fetch(Asset.fromModule(outlinesAsset).uri).then((response) =>
+    response.json(),
+  );
   imitatePhoneStyles(fakes.accessibilityMonitor);
   addHeadingLevels();
   globalThis.cairnbookBrowser = { waitUntilIdle, accessibilityMonitor: fakes.accessibilityMonitor };
@@ -42,6 +47,7 @@ export async function createBrowserServices(
         document.documentElement.dir = direction;
       },
     },
+    loadOutlineTiles: () => outlineTiles,
     datePicker: { presentation: 'inline', Component: BrowserDatePicker },
     photoStore: {
       ...photoStore,

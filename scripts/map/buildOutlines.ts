@@ -39,7 +39,7 @@ interface Level {
   getTolerance: (point: WorldPoint) => number;
 }
 
-const OUTPUT_PATH = join(__dirname, '../../assets/map/outlines.json');
+const OUTPUT_PATH = join(__dirname, '../../assets/map/outlines.tiles');
 const PHONE_SIZE = { width: 390, height: 760 };
 const PHONE_INSETS = { top: 100, bottom: 60, horizontal: 30 };
 const COUNTRY_DEPTH = 3;

@@ -10,6 +10,7 @@ import { createFilePicker } from '@/services/device/filePicker';
 import { createFileSharer } from '@/services/device/fileSharer';
 import { createLayoutDirection } from '@/services/device/layoutDirection';
 import { createNetworkMonitor } from '@/services/device/networkMonitor';
+import { loadOutlineTiles } from '@/services/device/outlineTiles';
 import { createPhotoPicker } from '@/services/device/photoPicker';
 import { createPhotoStore } from '@/services/device/photoStore';
 import { openSqliteConnection } from '@/services/device/sqliteConnection';
@@ -48,6 +49,7 @@ export function createDeviceServices(): Services {
     fileSharer: createFileSharer(),
     certificateExporter: createCertificateExporter(),
     TileMap: createTileMap(),
+    loadOutlineTiles,
     billing: createStoreBilling({ networkMonitor, clock }),
     placeSearch: createNativePlaceSearch(networkMonitor),
     cloudProvider,

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { SqlConnection } from '@/db/database';
 import type { Clock, IdGenerator } from '@/domain/clock';
+import type { OutlineTile } from '@/domain/map/outlineTiles';
 
 import type { AccessibilityMonitor } from './accessibilityMonitor';
 import type { Billing } from './billing/billing';
@@ -43,6 +44,7 @@ export interface Services {
   certificateExporter: CertificateExporter;
   /** Null when this build cannot show map tiles. */
   TileMap: ComponentType<TileMapProps> | null;
+  loadOutlineTiles(): Promise<readonly OutlineTile[]>;
   billing: Billing;
   placeSearch: PlaceSearch;
   cloudProvider: CloudProvider;

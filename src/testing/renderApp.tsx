@@ -17,6 +17,7 @@ import { createFakeClock, type FakeClock } from '../../dev/clock.fake';
 import { createFakeServices, type FakeServices } from '../../dev/createFakeServices';
 import { FAKE_DATE_INPUT_LABEL } from '../../dev/datePicker.fake';
 import { openNodeSqliteConnection } from '../../dev/node/nodeSqliteConnection';
+import { readOutlineTiles } from '../../dev/node/readOutlineTiles';
 import type { FakeCloudOptions } from '../../dev/syncstore.fake';
 import { TEST_NOW } from './builders';
 
@@ -124,6 +125,8 @@ export async function renderApp({
     cloudOptions,
     openSqlConnection: async () => connection,
   });
+
+  services.loadOutlineTiles = async () => readOutlineTiles();
 
   await createLogStore(await openDatabase(connection), clock).commitLocalChanges(records);
   await services.storage.setItem(

@@ -2,12 +2,11 @@ import { statSync } from 'node:fs';
 
 import fc from 'fast-check';
 
-import { loadOutlineTiles } from '@/services/map/loadOutlineTiles';
-
+import { OUTLINES_PATH, readOutlineTiles } from '../../../dev/node/readOutlineTiles';
 import { getTileBounds, positionTiles } from './outlineTiles';
 import { createViewport, PHONE_SIZE, viewportArbitrary } from './testing/mapFixtures';
 
-const tiles = loadOutlineTiles();
+const tiles = readOutlineTiles();
 
 describe('positionTiles with the bundled outlines', () => {
   it('has exactly one tile under every listed peak, at any zoom', () => {
@@ -30,6 +29,6 @@ describe('positionTiles with the bundled outlines', () => {
   });
 
   it('stays within 1.2 MB', () => {
-    expect(statSync('assets/map/outlines.json').size).toBeLessThan(1_200_000);
+    expect(statSync(OUTLINES_PATH).size).toBeLessThan(1_200_000);
   });
 });

@@ -1,4 +1,3 @@
-import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { Asset as LibraryAsset, requestPermissionsAsync } from 'expo-media-library';
 import { printToFileAsync } from 'expo-print';
@@ -7,6 +6,7 @@ import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import type { CertificateExporter, CertificateImage } from '../certificateExporter';
+import { openAssetFile } from './assetFile';
 import { prepareExportFile } from './exportFile';
 
 const NO_MARGINS = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -27,12 +27,7 @@ async function writeImageFile(image: CertificateImage, title: string): Promise<F
 
 export function createCertificateExporter(): CertificateExporter {
   return {
-    async readFontBase64(fontAsset) {
-      // In a release build this copies the font out of the app package, with no request.
-      const { localUri } = await Asset.fromModule(fontAsset).downloadAsync();
-      if (localUri === null) throw new Error(`fontAsset ${fontAsset} has no localUri`);
-      return new File(localUri).base64();
-    },
+    readFontBase64: async (fontAsset) => (await openAssetFile(fontAsset)).base64(),
 
     async sharePdf({ html, pageSize }, title) {
       const { uri } = await printToFileAsync({ html, ...pageSize, margins: NO_MARGINS });

@@ -5,7 +5,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { OVERSCAN_RATIO, toScreenPoint, type Viewport } from '@/domain/map/camera';
 import { calculateGraticule } from '@/domain/map/graticule';
 import { positionTiles, type TilePaths } from '@/domain/map/outlineTiles';
-import { loadOutlineTiles } from '@/services/map/loadOutlineTiles';
+import { useOutlineTiles } from '@/hooks/map/useOutlineTiles';
 import { type ColorToken, usePalette } from '@/theme/colors';
 
 interface LayerStyle {
@@ -39,7 +39,7 @@ export const Geography = memo(function Geography({ viewport }: { viewport: Viewp
   const width = viewport.width - 2 * left;
   const height = viewport.height - 2 * top;
 
-  const tiles = positionTiles(loadOutlineTiles(), viewport);
+  const tiles = positionTiles(useOutlineTiles(), viewport);
   const { xValues, yValues } = calculateGraticule(viewport);
   const graticulePath = [
     ...xValues.map((x) => `M${x} ${top}v${height}`),

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 
 import { TEST_TODAY } from '@/testing/builders';
 
-import { DATE_LOCALES } from './dateLocales';
+import { DATE_LOCALE_LOADERS } from '../../dateLocales';
 import { type DateRules, parseDateText } from './dateText';
 
 const UNDECIDED: DateRules = { order: null, maxDate: TEST_TODAY };
@@ -85,14 +85,16 @@ describe('parseDateText', () => {
   });
 
   it('reads the long date of every interface language, except for contested month names', () => {
-    const unreadTexts = DATE_LOCALES.flatMap((locale) =>
-      Array.from({ length: 12 }, (_, monthIndex) => new Date(2024, monthIndex, 15, 12))
-        .map((date) => ({ date, text: format(date, 'PPP', { locale }) }))
-        .filter(
-          ({ date, text }) => parseDateText(text, UNDECIDED).date !== format(date, 'yyyy-MM-dd'),
-        )
-        .map(({ text }) => text),
-    );
+    const unreadTexts = Object.values(DATE_LOCALE_LOADERS)
+      .map((loadLocale) => loadLocale())
+      .flatMap((locale) =>
+        Array.from({ length: 12 }, (_, monthIndex) => new Date(2024, monthIndex, 15, 12))
+          .map((date) => ({ date, text: format(date, 'PPP', { locale }) }))
+          .filter(
+            ({ date, text }) => parseDateText(text, UNDECIDED).date !== format(date, 'yyyy-MM-dd'),
+          )
+          .map(({ text }) => text),
+      );
 
     expect(unreadTexts).toEqual(['15. listopada 2024.', '15 listopada 2024']);
   });

@@ -2,7 +2,7 @@ import type { Day, Locale, Month } from 'date-fns';
 import { format } from 'date-fns/format';
 
 import { createSearchKey } from '../../search/searchKey';
-import { DATE_LOCALES } from './dateLocales';
+import { DATE_LOCALE_LOADERS } from '../../dateLocales';
 
 // Full stops and apostrophes stay inside a word, as in "ม.ค." and "d’abril".
 const WORD_PATTERN = /\p{L}[\p{L}\p{M}.'’׳]*/gu;
@@ -79,7 +79,7 @@ function getVocabulary(): DateVocabulary {
     monthsByWord: new Map(Object.entries(EXTRA_MONTHS_BY_WORD)),
     fillerWords: new Set(splitWords(EXTRA_FILLER_WORDS)),
   };
-  for (const locale of DATE_LOCALES) {
+  for (const locale of Object.values(DATE_LOCALE_LOADERS).map((loadLocale) => loadLocale())) {
     addMonthNames(locale, vocabulary);
     addWeekdayNames(locale, vocabulary);
     addLongDateWords(locale, vocabulary);
