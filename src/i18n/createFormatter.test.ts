@@ -61,6 +61,10 @@ test('writes a Persian month name in full', () => {
   expect(buildFormatter('fa').formatCalendarDate('2026-09-02')).toBe('۲ سپتامبر ۲۰۲۶');
 });
 
+test('writes a short Finnish date in numbers', () => {
+  expect(buildFormatter('fi').formatCalendarDate('2026-08-02')).toBe('2.8.2026');
+});
+
 test('writes the day and the year of a Hindi date in the same digits', () => {
   expect(buildFormatter('hi').formatCalendarDate('2026-08-12', 'long')).toBe('12 अगस्त, 2026');
 });

@@ -14,9 +14,20 @@ import { isolateText } from './createTranslator';
 import { getIntlLocale, LANGUAGES, type LanguageTag } from './languages';
 
 /** date-fns patterns. In British English: 2 Aug 2026; 2 August 2026; Sunday, 2 August 2026. */
-const DATE_PATTERNS = { short: 'PP', long: 'PPP', full: 'PPPP', month: 'LLL', day: 'd' };
-/** Persian does not abbreviate month names, but date-fns cuts them to three letters. */
-const PERSIAN_DATE_PATTERNS = { ...DATE_PATTERNS, short: 'PPP', month: 'LLLL' };
+const DATE_PATTERNS = {
+  short: 'PP',
+  long: 'PPP',
+  full: 'PPPP',
+  month: 'LLL',
+  day: 'd',
+  dateTime: 'PPp',
+};
+const DATE_PATTERN_OVERRIDES: Partial<Record<LanguageTag, Partial<typeof DATE_PATTERNS>>> = {
+  // Persian does not abbreviate month names, but date-fns cuts them to three letters.
+  fa: { short: 'PPP', month: 'LLLL' },
+  // A short Finnish date is numeric, but date-fns writes an uninflected month stem.
+  fi: { short: 'P', dateTime: 'Pp' },
+};
 const MONTH_FIRST_REGION_CODES = ['US', 'CA', 'PH'];
 const COORDINATE_DIGITS = { minimumFractionDigits: 4, maximumFractionDigits: 4 };
 const RIGHT_TO_LEFT_MARK = '\u200f';
@@ -42,7 +53,7 @@ export type Formatter = ReturnType<typeof createFormatter>;
 export function createFormatter({ t, languageTag, regionCode, heightUnit }: FormatterOptions) {
   const isAmerican = languageTag === 'en' && MONTH_FIRST_REGION_CODES.includes(regionCode ?? '');
   const dateLocale = DATE_LOCALE_LOADERS[isAmerican ? 'en-US' : languageTag]();
-  const datePatterns = languageTag === 'fa' ? PERSIAN_DATE_PATTERNS : DATE_PATTERNS;
+  const datePatterns = { ...DATE_PATTERNS, ...DATE_PATTERN_OVERRIDES[languageTag] };
   const intlLocale = getIntlLocale(languageTag);
   const numberFormat = new Intl.NumberFormat(intlLocale, { maximumFractionDigits: 1 });
   const coordinateFormat = new Intl.NumberFormat(intlLocale, COORDINATE_DIGITS);
@@ -96,7 +107,7 @@ export function createFormatter({ t, languageTag, regionCode, heightUnit }: Form
 
     formatCalendarDate: (date: CalendarDate, style: keyof typeof DATE_PATTERNS = 'short') =>
       formatDate(toLocalDate(date), datePatterns[style]),
-    formatDateTime: (epochMs: number) => formatDate(epochMs, 'PPp'),
+    formatDateTime: (epochMs: number) => formatDate(epochMs, datePatterns.dateTime),
     /** Formats a height or a short distance in the user's unit, rounded to a whole number. */
     formatHeight: (heightM: number): string =>
       t(`units.${heightUnit}`, {
