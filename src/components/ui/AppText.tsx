@@ -38,6 +38,7 @@ export function AppText({
         ...style,
       }}
       maxFontSizeMultiplier={TYPOGRAPHY[variant].maxScale}
+      lineBreakStrategyIOS="hangul-word"
       {...textProps}
     >
       {children}
