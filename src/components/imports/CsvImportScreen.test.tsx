@@ -49,6 +49,13 @@ test('reviews and saves a day with its weather, companions and notes', async () 
   ]);
 });
 
+test('Undo deletes the imported days', async () => {
+  const { readDays } = await importPastColumns(['Date,Peak', '1996-04-03,Ben Lomond']);
+  await pressControl('Add 1 day');
+  await pressControl('Undo');
+  expect(await readDays()).toEqual([]);
+});
+
 test('saves days with ascending createdAt', async () => {
   const { readDays } = await importPastColumns([
     'Date,Peak',

@@ -8,6 +8,7 @@ import {
 } from '@/testing/renderApp';
 
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { listDayOuts } from '@/db/dayOutRepository';
 import { BEN_NEVIS_ID, TEST_TODAY } from '@/testing/builders';
@@ -96,6 +97,12 @@ test('the temperature keeps its minus sign on the left in any layout direction',
     direction: 'ltr',
     writingDirection: 'ltr',
   });
+});
+
+test('asks for the temperature with a keyboard that has a minus sign', async () => {
+  await openForm();
+  const expectedKeyboard = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+  expect(screen.getByLabelText('Temperature in °C')).toHaveProp('keyboardType', expectedKeyboard);
 });
 
 test('saves both a companion chip and the text still in the input', async () => {

@@ -54,6 +54,14 @@ test('reaches a peak that is on no list through search', async () => {
   expect(screen.getByRole('heading', { name: 'Mount Everest' })).toBeOnTheScreen();
 });
 
+test('tells peaks of the same name apart by range and height in search', async () => {
+  await renderApp({ url: '/search' });
+  await enterText('Peak name', 'ben more');
+  expect(
+    screen.getByRole('button', { name: 'Ben More, Mull and Nearby Islands, 966 m' }),
+  ).toBeOnTheScreen();
+});
+
 test('shows a way back for an unknown peak', async () => {
   await renderApp({ url: '/peaks/unknown' });
   await pressControl('Go to Lists');
