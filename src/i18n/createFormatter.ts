@@ -64,7 +64,7 @@ export function createFormatter({ t, languageTag, regionCode, heightUnit }: Form
   /** Rewrites ASCII digits in the locale's own, with no grouping: for years, dates and times. */
   const localizeDigits = (text: string | number) =>
     String(text).replace(/\d/g, (digit) => digits[Number(digit)] ?? digit);
-  const formatDate = (date: Date | number, pattern: string) =>
+  const formatWithPattern = (date: Date | number, pattern: string) =>
     localizeDigits(replaceDevanagariDigits(format(date, pattern, { locale: dateLocale })));
   const formatTemperature = (temperatureC: number) =>
     t('units.celsius', { value: formatNumber(temperatureC).replace('-', '−') });
@@ -106,8 +106,8 @@ export function createFormatter({ t, languageTag, regionCode, heightUnit }: Form
       list.kind === 'custom' ? t('lists.customRegion') : t(`builtInLists.${list.id}.region`),
 
     formatCalendarDate: (date: CalendarDate, style: keyof typeof DATE_PATTERNS = 'short') =>
-      formatDate(toLocalDate(date), datePatterns[style]),
-    formatDateTime: (epochMs: number) => formatDate(epochMs, datePatterns.dateTime),
+      formatWithPattern(toLocalDate(date), datePatterns[style]),
+    formatDateTime: (epochMs: number) => formatWithPattern(epochMs, datePatterns.dateTime),
     /** Formats a height or a short distance in the user's unit, rounded to a whole number. */
     formatHeight: (heightM: number): string =>
       t(`units.${heightUnit}`, {

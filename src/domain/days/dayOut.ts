@@ -20,6 +20,7 @@ export const MAX_NOTES_LENGTH = 2000;
 export const MIN_TEMPERATURE_C = -90;
 export const MAX_TEMPERATURE_C = 60;
 export const COMPANION_SEPARATOR = ';';
+export const PHOTO_PATH_PATTERN = /^photos\/[\w-]+\.jpg$/;
 
 /** The fields that a user enters or an import supplies. */
 export interface DayOutDetails {

@@ -7,6 +7,7 @@ import {
   MAX_NOTES_LENGTH,
   MAX_TEMPERATURE_C,
   MIN_TEMPERATURE_C,
+  PHOTO_PATH_PATTERN,
   WEATHER_CONDITIONS,
 } from './dayOut';
 
@@ -45,10 +46,7 @@ export const dayOutDetailsSchema = z.object({
   companions: z
     .array(z.string().min(1).max(MAX_COMPANION_LENGTH, withCode('companionTooLong')))
     .max(MAX_COMPANION_COUNT, withCode('tooManyCompanions')),
-  photoPath: z
-    .string()
-    .regex(/^photos\/[\w-]+\.jpg$/)
-    .nullable(),
+  photoPath: z.string().regex(PHOTO_PATH_PATTERN).nullable(),
   notes: z.string().max(MAX_NOTES_LENGTH, withCode('notesTooLong')),
 });
 

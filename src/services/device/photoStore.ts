@@ -1,10 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { PHOTO_PATH_PATTERN } from '@/domain/days/dayOut';
+
 import type { PhotoStore } from '../photoStore';
 import { encodePhoto } from './photoEncoder';
 
 const PHOTO_DIRECTORY_NAME = 'photos';
-const PHOTO_PATH_PATTERN = /^photos\/[\w-]+\.jpg$/;
 
 /** A `photoPath` can come from the cloud, so it is checked before it reaches the file system. */
 function getPhotoFile(photoPath: string): File {
