@@ -69,3 +69,42 @@ test('shows the collected batches after a local write of another type', async ()
   await advanceTime();
   expect(getDayCount()).toBe(2);
 });
+
+describe('a commit during a read', () => {
+  const READ_DURATION_MS = 50;
+
+  async function createSlowObserver() {
+    const { logStore, database } = await openTestDevice(new Map());
+    const observer = new QueryObserver(createQueryClient(logStore), {
+      queryKey: ['dayCount'],
+      queryFn: async () => {
+        const days = await listDayOuts(database);
+        await new Promise((resolve) => setTimeout(resolve, READ_DURATION_MS));
+        return days.length;
+      },
+      meta: { recordTypes: ['dayOut'] },
+    });
+    return { logStore, observer };
+  }
+
+  test('restarts the first read of a query', async () => {
+    const { logStore, observer } = await createSlowObserver();
+    observer.subscribe(() => undefined);
+    await logStore.commitLocalChanges([buildDayRecord()]);
+    await advanceTime(2 * READ_DURATION_MS);
+    expect(observer.getCurrentResult().data).toBe(1);
+  });
+
+  test('leaves a query without observers stale, so that it is read again', async () => {
+    const { logStore, observer } = await createSlowObserver();
+    void observer.refetch();
+    await advanceTime(READ_DURATION_MS);
+    void observer.refetch();
+    await logStore.commitLocalChanges([buildDayRecord()]);
+    await advanceTime(READ_DURATION_MS);
+
+    observer.subscribe(() => undefined);
+    await advanceTime(READ_DURATION_MS);
+    expect(observer.getCurrentResult().data).toBe(1);
+  });
+});

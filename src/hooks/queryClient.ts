@@ -1,4 +1,4 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, type Query, QueryClient } from '@tanstack/react-query';
 
 import type { CommitListener, LogStore } from '@/db/logStore';
 import type { RecordType } from '@/domain/records/logRecord';
@@ -26,12 +26,17 @@ function createCommitInvalidator(queryClient: QueryClient): CommitListener {
   function invalidateChangedTypes({ areAscentsCurrent = false } = {}): void {
     const types = new Set(changedTypes);
     changedTypes.clear();
-    void queryClient.invalidateQueries({
-      predicate: ({ queryKey, meta }) => {
-        if (areAscentsCurrent && queryKey[0] === ASCENTS_QUERY_KEY[0]) return false;
-        return meta?.recordTypes.some((type) => types.has(type)) ?? false;
-      },
+    function isAffected({ queryKey, meta }: Query): boolean {
+      if (areAscentsCurrent && queryKey[0] === ASCENTS_QUERY_KEY[0]) return false;
+      return meta?.recordTypes.some((type) => types.has(type)) ?? false;
+    }
+    // Invalidation does not restart a first read, or a read without observers. Either would finish
+    // with rows from before the commit, and mark them as current.
+    void queryClient.cancelQueries({
+      predicate: (query) =>
+        isAffected(query) && (query.state.data === undefined || !query.isActive()),
     });
+    void queryClient.invalidateQueries({ predicate: isAffected });
   }
 
   function runThrottledInvalidation(): void {
