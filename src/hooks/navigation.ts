@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 
 import { useAccess } from './access';
 
+// Unlike `push`, `navigate` adds no second copy of the current screen after a double tap.
+
 export function openPeak(peakId: string): void {
-  router.push({ pathname: '/peaks/[peakId]', params: { peakId } });
+  router.navigate({ pathname: '/peaks/[peakId]', params: { peakId } });
 }
 
 export function openList(listId: string): void {
-  router.push({ pathname: '/lists/[listId]', params: { listId } });
+  router.navigate({ pathname: '/lists/[listId]', params: { listId } });
 }
 
 export function openDayOut(dayId: string): void {

@@ -1,10 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 
 import { type CompletedRound, toCompletedRound } from '@/domain/certificates/completedRounds';
 import { calculateListProgress } from '@/domain/rounds/rounds';
 import { useAscentIndex } from '@/hooks/ascents';
 import { useLists } from '@/hooks/lists';
+import { useRouteParameter } from '@/hooks/useRouteParameter';
 
 export function createCertificateHref({ list, round }: CompletedRound) {
   return { pathname: '/certificate', params: { listId: list.id, roundNumber: round.number } };
@@ -16,7 +16,8 @@ export function createCompletionHref({ list, round }: CompletedRound) {
 
 /** The round that the route's parameters name, or null when there is no such list or round. */
 export function useRouteRound() {
-  const { listId, roundNumber } = useLocalSearchParams<{ listId?: string; roundNumber?: string }>();
+  const listId = useRouteParameter('listId');
+  const roundNumber = useRouteParameter('roundNumber');
   const list = useLists().find(({ id }) => id === listId);
   const ascents = useAscentIndex();
   return useMemo(() => {

@@ -1,10 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { ProGate } from '@/components/paywall/ProGate';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { useIsPro } from '@/hooks/entitlement';
 import { useLists } from '@/hooks/lists';
+import { useRouteParameter } from '@/hooks/useRouteParameter';
 
 import { ListForm } from './ListForm';
 
@@ -17,7 +17,7 @@ function StoredListForm({ listId }: { listId: string }) {
 
 /** `listId` edits that custom list. Without it, the form creates one. */
 export function ListEditorScreen() {
-  const { listId } = useLocalSearchParams<{ listId?: string }>();
+  const listId = useRouteParameter('listId');
   const isPro = useIsPro();
   // A lapse must not unmount an open form. Saving it then leads to the Paywall.
   const [isUnlocked, setIsUnlocked] = useState(isPro);

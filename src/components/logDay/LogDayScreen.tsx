@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
@@ -10,6 +9,7 @@ import type { DayOut } from '@/domain/days/dayOut';
 import { useDayOutSnapshot } from '@/hooks/dayOuts';
 import { useToday } from '@/hooks/device';
 import { usePeaksById } from '@/hooks/peaks';
+import { useRouteParameter } from '@/hooks/useRouteParameter';
 
 import { DayForm } from './DayForm';
 
@@ -49,6 +49,7 @@ function StoredDay({ dayId }: { dayId: string }) {
 
 /** `dayId` edits that day. Otherwise the form is new, with the comma-separated `peakIds` selected. */
 export function LogDayScreen() {
-  const { dayId, peakIds = '' } = useLocalSearchParams<{ dayId?: string; peakIds?: string }>();
+  const dayId = useRouteParameter('dayId');
+  const peakIds = useRouteParameter('peakIds') ?? '';
   return dayId ? <StoredDay key={dayId} dayId={dayId} /> : <NewDay peakIds={peakIds.split(',')} />;
 }

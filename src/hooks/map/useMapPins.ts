@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 
 import { selectActiveLists } from '@/domain/lists/peakList';
@@ -8,6 +8,7 @@ import { useAscentIndex } from '../ascents';
 import { useLists } from '../lists';
 import { usePeaksById } from '../peaks';
 import { useFocusedValue } from '../useFocusedValue';
+import { useRouteParameter } from '../useRouteParameter';
 
 type MapParams = { peakId?: string };
 
@@ -23,7 +24,7 @@ export function useMapPins() {
   const lists = useFocusedValue(useLists());
   const peaksById = useFocusedValue(usePeaksById());
   const ascents = useFocusedValue(useAscentIndex());
-  const { peakId: peakIdParam } = useLocalSearchParams<MapParams>();
+  const peakIdParam = useRouteParameter('peakId');
   const navigation = useNavigation<{ setParams(params: MapParams): void }>();
 
   const [listId, setListId] = useState<string | null>(null);
