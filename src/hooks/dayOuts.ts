@@ -42,9 +42,14 @@ export function useSaveDayOut() {
   });
 }
 
+/** Resolves to the deleted version, which a sync can have replaced since the form read the day. */
 export function useDeleteDayOut() {
   const { logStore } = useRuntime();
   return useMutation({
-    mutationFn: (dayId: string) => logStore.commitLocalChanges([createTombstone('dayOut', dayId)]),
+    mutationFn: async (dayId: string): Promise<DayOut | null> => {
+      const deletedDay = await findRecordValue(logStore.database, 'dayOut', dayId);
+      await logStore.commitLocalChanges([createTombstone('dayOut', dayId)]);
+      return deletedDay;
+    },
   });
 }

@@ -63,8 +63,9 @@ export function useDayActions() {
     },
 
     async deleteDay(day: DayOut): Promise<void> {
-      await deleteDayOut(day.id);
-      const restoreDay = () => void saveDayOut({ day, gatedAction: null }).catch(handleWriteError);
+      const deletedDay = (await deleteDayOut(day.id)) ?? day;
+      const restoreDay = () =>
+        void saveDayOut({ day: deletedDay, gatedAction: null }).catch(handleWriteError);
       showSnackbar({
         message: t('logDay.deleted'),
         action: { label: t('common.undo'), onPress: restoreDay },
