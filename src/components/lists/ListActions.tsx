@@ -3,6 +3,7 @@ import ListMinus from 'lucide-react-native/icons/list-minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWriteErrorHandler } from '@/components/shared/useWriteErrorHandler';
@@ -39,6 +40,10 @@ export function ListActions({ progress, overlay, onChangeOverlay }: ListActionsP
   const handleWriteError = useWriteErrorHandler();
   const { list, currentRound } = progress;
   const closeOverlay = () => onChangeOverlay(null);
+
+  // After a sync starts or removes a round, an open dialog would act on a different round.
+  const onRoundChange = useEffectEvent(closeOverlay);
+  useEffect(() => onRoundChange(), [currentRound.number]);
 
   function openRoundDialog(dialog: ListOverlay) {
     closeOverlay();
