@@ -122,6 +122,10 @@ test('returns a single part unchanged in a right-to-left language', () => {
   expect(buildFormatter('he').joinList(['שלג', null])).toBe('שלג');
 });
 
+test('separates Persian details with a bar, because a dot resembles the digit zero', () => {
+  expect(buildFormatter('fa').joinDetails(['دور ۱', '۱۱۰'])).toContain(' | ');
+});
+
 test('joins absent parts to an empty string in a right-to-left language', () => {
   expect(buildFormatter('he').joinDetails([null, ''])).toBe('');
 });

@@ -33,6 +33,8 @@ const COORDINATE_DIGITS = { minimumFractionDigits: 4, maximumFractionDigits: 4 }
 const RIGHT_TO_LEFT_MARK = '\u200f';
 const RIGHT_TO_LEFT_SCRIPT_PATTERN = /[\u0590-\u06ff]/;
 const ARABIC_COMMA = '،';
+/** The Arabic-Indic and Persian zeros, which a middle dot beside a number would be read as. */
+const DOT_SHAPED_ZEROS = ['\u0660', '\u06f0'];
 const DEVANAGARI_DIGITS = '०१२३४५६७८९';
 
 /** date-fns writes the day of a long Hindi date in Devanagari digits, beside a year in ASCII digits. */
@@ -61,6 +63,7 @@ export function createFormatter({ t, languageTag, regionCode, heightUnit }: Form
 
   const formatNumber = (value: number) => numberFormat.format(value);
   const digits = Array.from({ length: 10 }, (_, digit) => formatNumber(digit));
+  const detailSeparator = DOT_SHAPED_ZEROS.includes(formatNumber(0)) ? ' | ' : ' · ';
   /** Rewrites ASCII digits in the locale's own, with no grouping: for years, dates and times. */
   const localizeDigits = (text: string | number) =>
     String(text).replace(/\d/g, (digit) => digits[Number(digit)] ?? digit);
@@ -91,8 +94,9 @@ export function createFormatter({ t, languageTag, regionCode, heightUnit }: Form
     localizeDigits,
     formatTemperature,
     joinList,
-    /** Joins the non-empty `parts` of one line of details with middle dots. */
-    joinDetails: (parts: readonly (string | null | undefined)[]) => joinParts(parts, ' · '),
+    /** Joins the non-empty `parts` of one line of details. */
+    joinDetails: (parts: readonly (string | null | undefined)[]) =>
+      joinParts(parts, detailSeparator),
     compareNames: new Intl.Collator(intlLocale).compare,
     getName: (entity: NamedEntity) => getLocalizedName(entity, languageTag),
 
