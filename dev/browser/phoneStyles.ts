@@ -2,10 +2,15 @@ import { getTallLineHeight, type TextVariant, TYPOGRAPHY } from '@/theme/fonts';
 
 import type { FakeAccessibilityMonitor } from '../accessibilityMonitor.fake';
 
-/** React Native mirrors text alignment in a right-to-left layout and draws no focus ring on inputs. */
+/** Chromium on Linux otherwise falls back to a Grantha font that holds only a few Tamil letters. */
+const SYSTEM_FONT_FAMILIES = `-apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, 'Noto Sans Tamil', sans-serif`;
+
+/** React Native mirrors text and placeholders in a right-to-left layout and draws no focus ring on inputs. */
 const STATIC_RULES = `
   html[dir='rtl'] .text-left { text-align: right; }
   html[dir='rtl'] .text-right { text-align: left; }
+  html[dir='rtl'] :placeholder-shown { direction: rtl; }
+  html [dir='auto'] { font-family: ${SYSTEM_FONT_FAMILIES}; }
   input, textarea { outline: none; }
 `;
 
