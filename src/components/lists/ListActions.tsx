@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import ListMinus from 'lucide-react-native/icons/list-minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -32,6 +32,7 @@ interface ListActionsProps {
 /** The menu of a list's screen and the dialogs that it opens. */
 export function ListActions({ progress, overlay, onChangeOverlay }: ListActionsProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { getListTitle } = useFormatter();
   const { runWithAccess } = useAccess();
   const { mutateAsync: deactivateList } = useDeactivateList();
@@ -61,7 +62,8 @@ export function ListActions({ progress, overlay, onChangeOverlay }: ListActionsP
     closeOverlay();
     await deactivateList(list.id);
     showSnackbar({ message: t('listDetail.deactivated', { list: getListTitle(list) }) });
-    navigateBack();
+    // The user can leave while the write waits behind a sync.
+    if (navigation.isFocused()) navigateBack();
   }
 
   if (overlay === 'startRound')

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import { useGuardedWrite } from '@/components/shared/useGuardedWrite';
@@ -40,6 +40,7 @@ function openCelebrations(
 
 /** The steps from a valid form to the next screen: access check, certificate warning and write. */
 export function useDaySubmission({ storedDay, allowLeaving, onAddAnother }: DaySubmissionOptions) {
+  const navigation = useNavigation();
   const { clock, generateId } = useServices();
   const { runWithAccess } = useAccess();
   const { findLostCertificates, saveDay, deleteDay } = useDayActions();
@@ -63,9 +64,11 @@ export function useDaySubmission({ storedDay, allowLeaving, onAddAnother }: DayS
   ) {
     const { completed } = await saveDay(day, gatedAction);
     allowLeaving();
+    // The user can close the form while the write waits behind a sync.
+    const closesForm = !addsAnother && navigation.isFocused();
     if (addsAnother) onAddAnother?.(day);
-    else if (completed.length === 0) navigateBack();
-    openCelebrations(completed, { replacesForm: !addsAnother });
+    if (closesForm && completed.length === 0) navigateBack();
+    openCelebrations(completed, { replacesForm: closesForm });
   }
 
   function submitDetails(details: DayOutDetails, { addsAnother }: { addsAnother: boolean }) {
@@ -91,7 +94,7 @@ export function useDaySubmission({ storedDay, allowLeaving, onAddAnother }: DayS
     runAfterWarning(day.id, null, async () => {
       await deleteDay(day);
       allowLeaving();
-      navigateBack();
+      if (navigation.isFocused()) navigateBack();
     });
   }
 
