@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Mountain from 'lucide-react-native/icons/mountain';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -22,11 +23,11 @@ const MARKS = {
 } as const;
 
 /** Decorative: the row that holds it names the state. `selected` is a peak that is about to be added. */
-export function ClimbedMark({ state }: { state: keyof typeof MARKS }) {
+export const ClimbedMark = memo(function ClimbedMark({ state }: { state: keyof typeof MARKS }) {
   const { className, ...iconProps } = MARKS[state];
   return (
     <View className={`h-8 w-8 items-center justify-center rounded-full border ${className}`}>
       <Icon size={16} {...iconProps} />
     </View>
   );
-}
+});

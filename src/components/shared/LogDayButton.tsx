@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,7 +11,7 @@ import { useOpenLogDay } from '@/hooks/navigation';
 import { useFloatingShadow } from '@/theme/colors';
 
 /** The floating button of a tab. In a compact layout it shows only its icon, to cover less content. */
-export function LogDayButton() {
+export const LogDayButton = memo(function LogDayButton() {
   const { t } = useTranslation();
   const openLogDay = useOpenLogDay();
   const isCompact = useIsCompactLayout();
@@ -30,4 +31,4 @@ export function LogDayButton() {
       </SpringTouchable>
     </View>
   );
-}
+});

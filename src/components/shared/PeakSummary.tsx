@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -13,7 +14,11 @@ interface PeakSummaryProps {
 }
 
 /** The text of a peak's row: name, one line of detail and height. It fills the rest of the row. */
-export function PeakSummary({ peak, detail, detailColor = 'textMuted' }: PeakSummaryProps) {
+export const PeakSummary = memo(function PeakSummary({
+  peak,
+  detail,
+  detailColor = 'textMuted',
+}: PeakSummaryProps) {
   const { getName, formatHeight } = useFormatter();
   const isLargeText = useIsLargeText();
   return (
@@ -31,4 +36,4 @@ export function PeakSummary({ peak, detail, detailColor = 'textMuted' }: PeakSum
       </AppText>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import { Children, memo, type ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { type ColorToken, usePalette } from '@/theme/colors';
@@ -14,8 +14,15 @@ interface AppTextProps extends Omit<TextProps, 'style'> {
   align?: keyof typeof ALIGNMENT_CLASSES;
 }
 
+function extractText(children: ReactNode): string {
+  if (typeof children === 'string') return children;
+  return Children.toArray(children)
+    .filter((child) => typeof child === 'string')
+    .join('');
+}
+
 /** All text in the app. It picks the font by the script of its content. */
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   align = 'start',
@@ -25,9 +32,7 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const palette = usePalette();
-  const text = Children.toArray(children)
-    .filter((child) => typeof child === 'string')
-    .join('');
+  const text = extractText(children);
   return (
     <Text
       className={`text-${variant} ${ALIGNMENT_CLASSES[align]} ${className}`}
@@ -44,4 +49,4 @@ export function AppText({
       {children}
     </Text>
   );
-}
+});

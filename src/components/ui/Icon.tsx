@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { useFormatter } from '@/hooks/runtime';
 import { type ColorToken, usePalette } from '@/theme/colors';
 
+// The defaults of a View, which a browser's svg element lacks.
+const GLYPH_STYLE = { position: 'relative', flexShrink: 0 } as const;
 const MIRRORED_STYLE = { transform: [{ scaleX: -1 }] };
 
 interface IconProps {
@@ -26,9 +28,8 @@ export const Icon = memo(function Icon({
 }: IconProps) {
   const palette = usePalette();
   const { direction } = useFormatter();
-  return (
-    <View aria-hidden style={isDirectional && direction === 'rtl' ? MIRRORED_STYLE : undefined}>
-      <Glyph color={palette[color]} size={size} strokeWidth={strokeWidth} />
-    </View>
+  const glyph = (
+    <Glyph color={palette[color]} size={size} strokeWidth={strokeWidth} style={GLYPH_STYLE} />
   );
+  return isDirectional && direction === 'rtl' ? <View style={MIRRORED_STYLE}>{glyph}</View> : glyph;
 });
