@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -36,7 +36,11 @@ interface ProgressChartProps {
 }
 
 /** A list's skyline above its progress bar, filled from the start edge. Its card carries the label. */
-export function ProgressChart({ peakIds, fraction, height = 84 }: ProgressChartProps) {
+export const ProgressChart = memo(function ProgressChart({
+  peakIds,
+  fraction,
+  height = 84,
+}: ProgressChartProps) {
   const palette = usePalette();
   const peaksById = usePeaksById();
   const isReduceMotionEnabled = useIsReduceMotionEnabled();
@@ -79,4 +83,4 @@ export function ProgressChart({ peakIds, fraction, height = 84 }: ProgressChartP
       </Animated.View>
     </View>
   );
-}
+});

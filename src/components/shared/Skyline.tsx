@@ -3,6 +3,8 @@ import Svg, { Path } from 'react-native-svg';
 
 import { SKYLINE_HEIGHT, SKYLINE_WIDTH, type SkylineMountain } from '@/domain/lists/skyline';
 
+import { mergeSkylineLayers } from './skylineLayers';
+
 interface SkylineProps {
   mountains: readonly SkylineMountain[];
   bodyColor: string;
@@ -18,7 +20,7 @@ export const Skyline = memo(function Skyline({ mountains, bodyColor, shadeColor 
       viewBox={`0 0 ${SKYLINE_WIDTH} ${SKYLINE_HEIGHT}`}
       preserveAspectRatio="none"
     >
-      {mountains.map(({ bodyPath, shadePath }) => (
+      {mergeSkylineLayers(mountains).map(({ bodyPath, shadePath }) => (
         <Fragment key={bodyPath}>
           <Path d={bodyPath} fill={bodyColor} />
           <Path d={shadePath} fill={shadeColor} />
