@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type PropsWithChildren, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type {
@@ -76,6 +76,12 @@ function CompanionSection({ companions }: { companions: readonly CompanionCount[
   );
 }
 
+/** Mounts `children`, which are below a phone's viewport, in a later and interruptible render. */
+function DeferredContent({ children }: PropsWithChildren) {
+  const isMounted = useDeferredValue(true, false);
+  return isMounted ? children : null;
+}
+
 // Memoised, so that a change to the log redraws no section while the tab is hidden.
 const AdvancedSections = memo(function AdvancedSections({
   years,
@@ -86,9 +92,11 @@ const AdvancedSections = memo(function AdvancedSections({
   return (
     <>
       <YearSection years={years} />
-      <ListCompletionSection lists={lists} />
-      <RangeSection ranges={ranges} />
-      <CompanionSection companions={companions} />
+      <DeferredContent>
+        <ListCompletionSection lists={lists} />
+        <RangeSection ranges={ranges} />
+        <CompanionSection companions={companions} />
+      </DeferredContent>
     </>
   );
 });

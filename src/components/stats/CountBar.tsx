@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -14,7 +15,13 @@ export interface CountBarProps {
 }
 
 /** A name and its figure above a decorative bar. The enclosing row has the accessible name. */
-export function CountBar({ name, value, detail, fraction, isProgress = false }: CountBarProps) {
+export const CountBar = memo(function CountBar({
+  name,
+  value,
+  detail,
+  fraction,
+  isProgress = false,
+}: CountBarProps) {
   const isLargeText = useIsLargeText();
   const trackClasses = isProgress ? 'h-2.5 border border-outline' : 'h-2';
   return (
@@ -44,4 +51,4 @@ export function CountBar({ name, value, detail, fraction, isProgress = false }: 
       )}
     </View>
   );
-}
+});

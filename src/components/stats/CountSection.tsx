@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,14 +14,14 @@ import { CountBar, type CountBarProps } from './CountBar';
 
 const PREVIEW_ROW_COUNT = 5;
 
-function CountRow(props: CountBarProps) {
+const CountRow = memo(function CountRow(props: CountBarProps) {
   const { joinList } = useFormatter();
   return (
     <View accessible role="group" aria-label={joinList([props.name, props.value, props.detail])}>
       <CountBar {...props} />
     </View>
   );
-}
+});
 
 interface CountSectionProps<Item> {
   title: string;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -16,15 +17,24 @@ const YEAR_DIGIT_COUNT = 4;
 /** The width of a caption's digit at the largest font scale of each text size. */
 const DIGIT_WIDTHS = { regular: 9.5, large: 15 };
 
-function YearBar({ fraction }: { fraction: number }) {
-  if (fraction === 0) return null;
-  return (
-    <View
-      className="w-3/4 max-w-12 rounded-t bg-primary"
-      style={{ height: Math.max(MIN_BAR_HEIGHT, fraction * MAX_BAR_HEIGHT) }}
-    />
-  );
+interface YearBarProps {
+  fraction: number;
+  countLabel: string | null;
 }
+
+const YearBar = memo(function YearBar({ fraction, countLabel }: YearBarProps) {
+  return (
+    <View className="flex-1 items-center gap-0.5">
+      {countLabel !== null && <AppText variant="caption">{countLabel}</AppText>}
+      {fraction > 0 && (
+        <View
+          className="w-3/4 max-w-12 rounded-t bg-primary"
+          style={{ height: Math.max(MIN_BAR_HEIGHT, fraction * MAX_BAR_HEIGHT) }}
+        />
+      )}
+    </View>
+  );
+});
 
 interface YearChartProps {
   /** Consecutive and ascending. */
@@ -69,10 +79,11 @@ export function YearChart({ years, maxAscentCount }: YearChartProps) {
       )}
       <View className="flex-row items-end border-b border-contour">
         {years.map(({ year, ascentCount }) => (
-          <View key={year} className="flex-1 items-center gap-0.5">
-            {hasCountLabels && <AppText variant="caption">{formatNumber(ascentCount)}</AppText>}
-            <YearBar fraction={ascentCount / maxAscentCount} />
-          </View>
+          <YearBar
+            key={year}
+            fraction={ascentCount / maxAscentCount}
+            countLabel={hasCountLabels ? formatNumber(ascentCount) : null}
+          />
         ))}
       </View>
       <View className="flex-row">
