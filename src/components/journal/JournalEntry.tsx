@@ -8,17 +8,24 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { useIsCompactLayout } from '@/components/ui/useIsCompactLayout';
+import type { PeaksById } from '@/domain/catalog/types';
 import type { DayOut } from '@/domain/days/dayOut';
 import { openDayOut, openPhoto } from '@/hooks/navigation';
-import { usePeaksById } from '@/hooks/peaks';
 import { useFormatter } from '@/hooks/runtime';
 
-export const JournalEntry = memo(function JournalEntry({ day }: { day: DayOut }) {
+interface JournalEntryProps {
+  day: DayOut;
+  peaksById: PeaksById;
+  isCompact: boolean;
+}
+
+export const JournalEntry = memo(function JournalEntry({
+  day,
+  peaksById,
+  isCompact,
+}: JournalEntryProps) {
   const { t } = useTranslation();
   const { getName, formatCalendarDate, formatWeather, joinDetails, joinList } = useFormatter();
-  const peaksById = usePeaksById();
-  const isCompact = useIsCompactLayout();
   const { photoPath } = day;
   const dateText = formatCalendarDate(day.date, 'long');
   const peakNames = joinList(
@@ -30,7 +37,7 @@ export const JournalEntry = memo(function JournalEntry({ day }: { day: DayOut })
   const detail = joinDetails([formatWeather(day), joinList(day.companions)]);
 
   return (
-    <Card className={isCompact ? '' : 'flex-row items-start'}>
+    <Card className={`mb-3 ${isCompact ? '' : 'flex-row items-start'}`}>
       <Touchable
         label={joinList([dateText, peakNames, detail, day.notes])}
         onPress={() => openDayOut(day.id)}

@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,9 +12,11 @@ import { LoadingView } from '@/components/ui/LoadingView';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { SearchField } from '@/components/ui/SearchField';
+import { useIsCompactLayout } from '@/components/ui/useIsCompactLayout';
 import type { YearTotal } from '@/db/journalRepository';
 import { useAscentIndex } from '@/hooks/ascents';
 import { useJournalPages } from '@/hooks/journal';
+import { usePeaksById } from '@/hooks/peaks';
 import { useFormatter } from '@/hooks/runtime';
 import { FLOATING_BUTTON_CLEARANCE } from '@/theme/sizes';
 
@@ -42,20 +44,22 @@ function YearHeading({ total }: { total: YearTotal }) {
   );
 }
 
-function renderRow({ item }: { item: JournalRow }) {
-  if (item.kind === 'year') return <YearHeading total={item.total} />;
-  return (
-    <View className="pb-3">
-      <JournalEntry day={item.day} />
-    </View>
-  );
-}
-
 function JournalDays() {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const { data, hasNextPage, isFetching, fetchNextPage } = useJournalPages(query);
   const rows = useMemo(() => createJournalRows(data?.pages ?? []), [data]);
+  const peaksById = usePeaksById();
+  const isCompact = useIsCompactLayout();
+  const renderRow = useCallback(
+    ({ item }: { item: JournalRow }) =>
+      item.kind === 'year' ? (
+        <YearHeading total={item.total} />
+      ) : (
+        <JournalEntry day={item.day} peaksById={peaksById} isCompact={isCompact} />
+      ),
+    [peaksById, isCompact],
+  );
   return (
     <>
       <View className="gap-3 px-4 pb-2">

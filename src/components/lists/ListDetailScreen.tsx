@@ -1,3 +1,4 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListPlus from 'lucide-react-native/icons/list-plus';
@@ -11,11 +12,11 @@ import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { CardSlice } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenList';
+import type { Peak } from '@/domain/catalog/types';
 import type { PeakList } from '@/domain/lists/peakList';
 import { useAccess } from '@/hooks/access';
 import { useListProgress, useLists } from '@/hooks/lists';
@@ -36,7 +37,7 @@ function ListDetail({ list }: { list: PeakList }) {
   const { t } = useTranslation();
   const progress = useListProgress(list);
   const addList = useAddList();
-  const { runWithAccess } = useAccess();
+  const { isAllowed, runWithAccess } = useAccess();
   const [overlay, setOverlay] = useState<ListOverlay>(null);
   const [selectedPeakIds, setSelectedPeakIds] = useState<readonly string[]>([]);
   // Null follows the current round, also after a round is started or removed.
@@ -52,6 +53,21 @@ function ListDetail({ list }: { list: PeakList }) {
       peakIds.includes(peakId) ? peakIds.filter((id) => id !== peakId) : [...peakIds, peakId],
     );
   }, []);
+
+  const peakCount = view.peaks.length;
+  const renderMember = useCallback(
+    ({ item: peak, index }: ListRenderItemInfo<Peak>) => (
+      <ListMemberRow
+        peak={peak}
+        climbedOn={round.firstDayByPeakId.get(peak.id)?.date}
+        isSelected={selectedPeakIds.includes(peak.id)}
+        isFirst={index === 0}
+        isLast={index === peakCount - 1}
+        onToggle={togglePeak}
+      />
+    ),
+    [round, selectedPeakIds, peakCount, togglePeak],
+  );
 
   function logSelectedPeaks() {
     runWithAccess({ type: 'writeToList', listId: list.id }, () => {
@@ -104,7 +120,11 @@ function ListDetail({ list }: { list: PeakList }) {
           <View className="gap-2.5 pb-2.5">
             {!view.isSearching && (
               <>
-                <RoundCard list={list} round={round} />
+                <RoundCard
+                  list={list}
+                  round={round}
+                  isReadOnly={!isAllowed({ type: 'writeToList', listId: list.id })}
+                />
                 <RoundNotice
                   progress={progress}
                   round={round}
@@ -129,16 +149,7 @@ function ListDetail({ list }: { list: PeakList }) {
           </View>
         }
         ListEmptyComponent={<NoMembersView view={view} />}
-        renderItem={({ item: peak, index }) => (
-          <CardSlice isFirst={index === 0} isLast={index === view.peaks.length - 1}>
-            <ListMemberRow
-              peak={peak}
-              climbedOn={round.firstDayByPeakId.get(peak.id)?.date}
-              isSelected={selectedPeakIds.includes(peak.id)}
-              onToggle={togglePeak}
-            />
-          </CardSlice>
-        )}
+        renderItem={renderMember}
       />
       <ListActions progress={progress} overlay={overlay} onChangeOverlay={setOverlay} />
     </Screen>

@@ -3,6 +3,7 @@ import Award from 'lucide-react-native/icons/award';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Search from 'lucide-react-native/icons/search';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LogDayButton } from '@/components/shared/LogDayButton';
@@ -13,20 +14,34 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import type { PeakList } from '@/domain/lists/peakList';
+import { useAccess } from '@/hooks/access';
 import { useActiveLists, useListProgress } from '@/hooks/lists';
 import { openList } from '@/hooks/navigation';
 import { FLOATING_BUTTON_CLEARANCE } from '@/theme/sizes';
 
 import { RoundCard } from './RoundCard';
 
-function ActiveListCard({ list }: { list: PeakList }) {
-  const { currentRound } = useListProgress(list);
-  return <RoundCard list={list} round={currentRound} onPress={() => openList(list.id)} />;
+interface ActiveListCardProps {
+  list: PeakList;
+  isReadOnly: boolean;
 }
+
+const ActiveListCard = memo(function ActiveListCard({ list, isReadOnly }: ActiveListCardProps) {
+  const { currentRound } = useListProgress(list);
+  return (
+    <RoundCard
+      list={list}
+      round={currentRound}
+      isReadOnly={isReadOnly}
+      onPress={() => openList(list.id)}
+    />
+  );
+});
 
 export function ListsScreen() {
   const { t } = useTranslation();
   const activeLists = useActiveLists();
+  const { isAllowed } = useAccess();
   const openCatalog = () => router.navigate('/add-list');
   return (
     <Screen
@@ -48,7 +63,11 @@ export function ListsScreen() {
       <ScreenScroll bottomPadding={FLOATING_BUTTON_CLEARANCE}>
         <RestoreBanner />
         {activeLists.map((list) => (
-          <ActiveListCard key={list.id} list={list} />
+          <ActiveListCard
+            key={list.id}
+            list={list}
+            isReadOnly={!isAllowed({ type: 'writeToList', listId: list.id })}
+          />
         ))}
         {activeLists.length > 0 ? (
           <Button label={t('lists.add')} icon={ListPlus} variant="dashed" onPress={openCatalog} />

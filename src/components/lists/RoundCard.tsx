@@ -1,4 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 
@@ -10,7 +11,6 @@ import { preventWrapping } from '@/components/ui/preventWrapping';
 import { SpringTouchable } from '@/components/ui/SpringTouchable';
 import type { PeakList } from '@/domain/lists/peakList';
 import { calculatePercentComplete, type Round } from '@/domain/rounds/rounds';
-import { useAccess } from '@/hooks/access';
 import { useIsLargeText } from '@/hooks/device';
 import { useFormatter } from '@/hooks/runtime';
 
@@ -20,16 +20,21 @@ import { useRoundText } from './useRoundText';
 interface RoundCardProps {
   list: PeakList;
   round: Round;
+  isReadOnly: boolean;
   onPress?(): void;
 }
 
 /** The progress of one round: a button on the Lists tab, and the heading of the list's screen. */
-export function RoundCard({ list, round, onPress }: RoundCardProps) {
+export const RoundCard = memo(function RoundCard({
+  list,
+  round,
+  isReadOnly,
+  onPress,
+}: RoundCardProps) {
   const { t } = useTranslation();
   const { getListTitle, getListRegion, formatNumber, joinDetails, joinList } = useFormatter();
   const roundText = useRoundText();
   const isLargeText = useIsLargeText();
-  const isReadOnly = !useAccess().isAllowed({ type: 'writeToList', listId: list.id });
   const progressLabel = joinList([
     getListTitle(list),
     roundText.getName(round),
@@ -98,4 +103,4 @@ export function RoundCard({ list, round, onPress }: RoundCardProps) {
       {card}
     </SpringTouchable>
   );
-}
+});

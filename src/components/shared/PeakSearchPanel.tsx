@@ -26,14 +26,19 @@ interface PeakSearchPanelProps {
   initialQuery?: string;
 }
 
+interface SearchResultRowProps extends Omit<PeakSearchPanelProps, 'initialQuery'> {
+  result: PeakSearchResult;
+  isClimbed: boolean;
+}
+
 function SearchResultRow({
   result: { peak, matchedName },
+  isClimbed,
   onPressPeak,
   selectedPeakIds,
-}: PeakSearchPanelProps & { result: PeakSearchResult }) {
+}: SearchResultRowProps) {
   const { t } = useTranslation();
   const { getName, getRangeName, formatHeight, joinDetails, joinList } = useFormatter();
-  const isClimbed = useAscentIndex().daysByPeakId.has(peak.id);
   const isSelected = selectedPeakIds?.includes(peak.id) ?? false;
   const detail = joinDetails([matchedName, peak.isCustom ? t('peak.custom') : getRangeName(peak)]);
   const climbedState = isClimbed ? 'climbed' : 'unclimbed';
@@ -61,6 +66,7 @@ export function PeakSearchPanel({ initialQuery = '', ...rowProps }: PeakSearchPa
   const { t } = useTranslation();
   const [query, setQuery] = useState(initialQuery);
   const results = usePeakSearch(query);
+  const { daysByPeakId } = useAscentIndex();
   const resultSummary =
     results.length > 0 ? t('common.peakCount', { count: results.length }) : t('peakSearch.noMatch');
   useAnnouncement(query === '' ? null : resultSummary);
@@ -96,7 +102,11 @@ export function PeakSearchPanel({ initialQuery = '', ...rowProps }: PeakSearchPa
         }
         renderItem={({ item, index }) => (
           <CardSlice isFirst={index === 0} isLast={index === results.length - 1}>
-            <SearchResultRow result={item} {...rowProps} />
+            <SearchResultRow
+              result={item}
+              isClimbed={daysByPeakId.has(item.peak.id)}
+              {...rowProps}
+            />
           </CardSlice>
         )}
       />
