@@ -52,7 +52,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               label={t(labelKey)}
               isSelected={isSelected}
               onPress={() => selectTab(routeName)}
-              className="flex-auto items-center gap-0.5 pb-2 pt-1.5 active:opacity-70"
+              className="shrink grow items-center gap-0.5 pb-2 pt-1.5 active:opacity-70"
             >
               <View
                 className={`rounded-full px-4 py-1 ${isSelected ? 'bg-primarySubtle' : 'bg-surface'}`}
