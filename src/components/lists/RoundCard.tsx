@@ -53,7 +53,7 @@ export const RoundCard = memo(function RoundCard({
   const card = (
     <Card contourPatternIndex={list.peakIds.length}>
       <View
-        className={`gap-x-3 gap-y-1 px-4 pb-1 pt-3.5 ${isLargeText ? '' : 'flex-row flex-wrap'}`}
+        className={`gap-x-3 gap-y-1 px-4 pb-1 pt-3.5 ${isLargeText ? '' : 'flex-row flex-wrap justify-end'}`}
       >
         <View
           className={`items-start gap-1 ${isLargeText ? '' : 'flex-1'}`}
