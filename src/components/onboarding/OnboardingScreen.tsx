@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LanguagePicker } from '@/components/shared/LanguagePicker';
+import { useGuardedWrite } from '@/components/shared/useGuardedWrite';
 import { useWriteErrorHandler } from '@/components/shared/useWriteErrorHandler';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -29,6 +30,7 @@ export function OnboardingScreen() {
   const { updateSettings } = useSettingsStore();
   const saveHolderName = useSaveHolderName();
   const handleWriteError = useWriteErrorHandler();
+  const { runWrite } = useGuardedWrite();
   const [holderName, setHolderName] = useState('');
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
 
@@ -48,12 +50,12 @@ export function OnboardingScreen() {
         <View>
           <Button
             label={t('onboarding.chooseLists')}
-            onPress={() => void completeOnboarding({ opensCatalog: true })}
+            onPress={() => void runWrite(() => completeOnboarding({ opensCatalog: true }))}
           />
           <Button
             label={t('onboarding.skip')}
             variant="plain"
-            onPress={() => void completeOnboarding({ opensCatalog: false })}
+            onPress={() => void runWrite(() => completeOnboarding({ opensCatalog: false }))}
           />
         </View>
       }
