@@ -17,6 +17,8 @@ export const createListsQuery = (database: Database) =>
     queryFn: () => readLists(database),
     meta: { recordTypes: ['customList', 'listActivation', 'roundStart'] },
     gcTime: Infinity,
+    // Unchanged lists keep their identity, so that only the changed list's card renders again.
+    structuralSharing: true,
   });
 
 /** Every built-in and custom list, active or not. */

@@ -60,6 +60,7 @@ export function createFormatter({ t, languageTag, regionCode, heightUnit }: Form
   const numberFormat = new Intl.NumberFormat(intlLocale, { maximumFractionDigits: 1 });
   const coordinateFormat = new Intl.NumberFormat(intlLocale, COORDINATE_DIGITS);
   const { direction } = LANGUAGES[languageTag];
+  const listSeparator = t('common.listSeparator');
 
   const formatNumber = (value: number) => numberFormat.format(value);
   const digits = Array.from({ length: 10 }, (_, digit) => formatNumber(digit));
@@ -84,7 +85,7 @@ export function createFormatter({ t, languageTag, regionCode, heightUnit }: Form
   }
   /** Joins the non-empty `parts` as a list: names, or the phrases of an accessible label. */
   const joinList = (parts: readonly (string | null | undefined)[]) =>
-    joinParts(parts, t('common.listSeparator'));
+    joinParts(parts, listSeparator);
 
   return {
     languageTag,
