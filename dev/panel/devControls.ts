@@ -1,6 +1,7 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
+import { router } from 'expo-router';
 
 import { toCalendarDate } from '@/domain/calendarDate';
 import { PRO_PRODUCTS } from '@/domain/entitlement';
@@ -34,6 +35,8 @@ async function loadSampleLog({ services }: DevEnvironment, { logStore }: Runtime
 
 /** Returns to a first launch. The fake cloud keeps its data unless it was erased first. */
 async function erasePhone({ logStore: { database }, syncController }: Runtime) {
+  // A browser reloads at its current address, and only the tabs lead to onboarding.
+  router.dismissTo('/');
   syncController.stop();
   const tables = await database.selectRows<{ name: string }>(
     "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
