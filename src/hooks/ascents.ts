@@ -1,4 +1,4 @@
-import { type QueryClient, queryOptions, useSuspenseQuery } from '@tanstack/react-query';
+import { type QueryClient, queryOptions } from '@tanstack/react-query';
 
 import type { Database } from '@/db/database';
 import { readAscentIndex } from '@/db/dayOutRepository';
@@ -6,6 +6,7 @@ import { type AscentIndex, updateAscentIndex } from '@/domain/days/ascentIndex';
 import { summarizeDay } from '@/domain/days/dayOut';
 import type { LogRecord } from '@/domain/records/logRecord';
 
+import { usePreloadedQuery } from './preloadedQuery';
 import { useRuntime } from './runtime';
 
 export const ASCENTS_QUERY_KEY = ['ascents'];
@@ -43,5 +44,5 @@ export function updateCachedAscents(
 }
 
 export function useAscentIndex(): AscentIndex {
-  return useSuspenseQuery(createAscentsQuery(useRuntime().logStore.database)).data;
+  return usePreloadedQuery(createAscentsQuery(useRuntime().logStore.database));
 }

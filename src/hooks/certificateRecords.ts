@@ -1,10 +1,11 @@
-import { queryOptions, useSuspenseQuery } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 
 import type { Database } from '@/db/database';
 import { listRecordValues } from '@/db/recordRepository';
 import { type Certificate, createCertificateId } from '@/domain/records/logRecord';
 import type { Round } from '@/domain/rounds/rounds';
 
+import { usePreloadedQuery } from './preloadedQuery';
 import { useRuntime } from './runtime';
 
 export const createCertificatesQuery = (database: Database) =>
@@ -17,7 +18,7 @@ export const createCertificatesQuery = (database: Database) =>
 
 /** Every stored certificate, including those whose round is not complete at present. */
 export function useCertificateRecords(): readonly Certificate[] {
-  return useSuspenseQuery(createCertificatesQuery(useRuntime().logStore.database)).data;
+  return usePreloadedQuery(createCertificatesQuery(useRuntime().logStore.database));
 }
 
 /** Returns a function that tells whether `round` of the list `listId` shows a certificate. */

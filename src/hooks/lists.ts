@@ -1,4 +1,4 @@
-import { queryOptions, useSuspenseQuery } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -9,6 +9,7 @@ import { type PeakList, selectActiveLists } from '@/domain/lists/peakList';
 import { calculateListProgress, type ListProgress } from '@/domain/rounds/rounds';
 
 import { createAscentsQuery } from './ascents';
+import { usePreloadedQuery } from './preloadedQuery';
 import { useRuntime } from './runtime';
 
 export const createListsQuery = (database: Database) =>
@@ -23,7 +24,7 @@ export const createListsQuery = (database: Database) =>
 
 /** Every built-in and custom list, active or not. */
 export function useLists(): readonly PeakList[] {
-  return useSuspenseQuery(createListsQuery(useRuntime().logStore.database)).data;
+  return usePreloadedQuery(createListsQuery(useRuntime().logStore.database));
 }
 
 /** The active lists, in order of activation. */
@@ -34,7 +35,7 @@ export function useActiveLists(): readonly PeakList[] {
 
 /** The caller re-renders only when the ascents of a member of `list` change. */
 export function useListProgress(list: PeakList): ListProgress {
-  const { data: daysByPeakId } = useSuspenseQuery({
+  const daysByPeakId = usePreloadedQuery({
     ...createAscentsQuery(useRuntime().logStore.database),
     select: useShallow((ascents: AscentIndex) => selectPeakDays(ascents, list.peakIds)),
   });

@@ -1,9 +1,10 @@
-import { queryOptions, useSuspenseQuery } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 
 import type { Database } from '@/db/database';
 import { readPeaks } from '@/db/listRepository';
 import type { PeaksById } from '@/domain/catalog/types';
 
+import { usePreloadedQuery } from './preloadedQuery';
 import { useRuntime } from './runtime';
 
 export const createPeaksQuery = (database: Database) =>
@@ -16,5 +17,5 @@ export const createPeaksQuery = (database: Database) =>
 
 /** Every catalogue and custom peak. */
 export function usePeaksById(): PeaksById {
-  return useSuspenseQuery(createPeaksQuery(useRuntime().logStore.database)).data;
+  return usePreloadedQuery(createPeaksQuery(useRuntime().logStore.database));
 }

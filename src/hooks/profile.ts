@@ -1,9 +1,10 @@
-import { queryOptions, useMutation, useSuspenseQuery } from '@tanstack/react-query';
+import { queryOptions, useMutation } from '@tanstack/react-query';
 
 import type { Database } from '@/db/database';
 import { findRecordValue } from '@/db/recordRepository';
 import { createUpsert, PROFILE_ID } from '@/domain/records/logRecord';
 
+import { usePreloadedQuery } from './preloadedQuery';
 import { useRuntime } from './runtime';
 
 export const createHolderNameQuery = (database: Database) =>
@@ -16,7 +17,7 @@ export const createHolderNameQuery = (database: Database) =>
 
 /** The name for new certificates, or an empty string. */
 export function useHolderName(): string {
-  return useSuspenseQuery(createHolderNameQuery(useRuntime().logStore.database)).data;
+  return usePreloadedQuery(createHolderNameQuery(useRuntime().logStore.database));
 }
 
 export function useSaveHolderName() {

@@ -14,6 +14,7 @@ import { screen } from '@testing-library/react-native';
 import { findRecordValue } from '@/db/recordRepository';
 import { PROFILE_ID } from '@/domain/records/logRecord';
 import { BEN_NEVIS_ID } from '@/testing/builders';
+import { buildActivationRecords } from '@/testing/recordBuilders';
 
 const openOnboarding = () => renderApp({ settings: { hasCompletedOnboarding: false } });
 
@@ -71,6 +72,21 @@ describe('failures', () => {
     expect(screen.getByRole('heading', { name: 'Your log didn’t open' })).toBeOnTheScreen();
     await pressControl('Try again');
     expect(screen.getByRole('heading', { name: 'Lists' })).toBeOnTheScreen();
+  });
+
+  test('shows the recovery screen instead of outdated lists when a refresh fails', async () => {
+    const errorLog = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const { logStore } = (await renderApp()).runtime;
+    const selectRows = jest
+      .spyOn(logStore.database, 'selectRows')
+      .mockRejectedValue(new Error('disk I/O error'));
+    await applyChange(() => logStore.commitLocalChanges(buildActivationRecords('munros')));
+    expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
+
+    selectRows.mockRestore();
+    await pressControl('Try again');
+    expect(screen.getByRole('button', { name: /^Munros, Round 1/ })).toBeOnTheScreen();
+    errorLog.mockRestore();
   });
 
   test('recovers from a render error', async () => {
