@@ -7,10 +7,9 @@ import { createCsvExport } from '@/domain/csvExport';
 import { useLists } from './lists';
 import { usePeaksById } from './peaks';
 import { useFormatter, useRuntime, useServices } from './runtime';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 const EXPORT_FILTER = { mutationKey: ['csvExport'] };
-
-const yieldToEventLoop = () => new Promise<void>((resolve) => setTimeout(resolve, 0));
 
 interface CsvExportHandlers {
   onEmptyLog(): void;

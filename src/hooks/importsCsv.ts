@@ -17,10 +17,11 @@ import type {
 import { cacheFileBytes, type ImportFile } from '@/domain/imports/importFile';
 
 import { useToday } from './device';
-import { useImportTask, yieldToEventLoop } from './importsTask';
+import { useImportTask } from './importsTask';
 import { useLists } from './lists';
 import { useVisiblePeaks } from './peakSearch';
 import { useFormatter, useServices } from './runtime';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 const NO_CHOICES: CsvChoices = {};
 

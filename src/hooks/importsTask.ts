@@ -3,6 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import type { ImportTaskOptions } from '@/domain/imports/importFile';
 import type { PickedFile } from '@/services/filePicker';
 
+import { yieldToEventLoop } from './yieldToEventLoop';
+
 export type ImportTaskState<Result> =
   | { status: 'idle' }
   /** The system's picker is open, or is copying the files. */
@@ -10,10 +12,6 @@ export type ImportTaskState<Result> =
   | { status: 'reading'; percent: number }
   | { status: 'failed'; error: unknown }
   | { status: 'done'; result: Result };
-
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 export function deleteCopies(files: readonly PickedFile[]): void {
   for (const file of files) {
