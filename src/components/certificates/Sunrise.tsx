@@ -20,7 +20,7 @@ const RISE_DURATION_MS = 1400;
 // Fractions of the scene's height.
 const SUN_DIAMETER = 0.68;
 const CAIRN_SIZE = 0.36;
-const SKYLINE_HEIGHT = 0.44;
+const SKYLINE_HEIGHT_FRACTION = 0.44;
 
 interface SunriseProps {
   mountains: readonly SkylineMountain[];
@@ -53,12 +53,11 @@ export function Sunrise({ mountains, height }: SunriseProps) {
           <CairnMark size={height * CAIRN_SIZE} color={palette.accent} />
         </View>
       </Animated.View>
-      <View className="absolute inset-x-0 bottom-0" style={{ height: height * SKYLINE_HEIGHT }}>
-        <Skyline
-          mountains={mountains}
-          bodyColor={palette.chartFilled}
-          shadeColor={palette.chartFilledShade}
-        />
+      <View
+        className="absolute inset-x-0 bottom-0"
+        style={{ height: height * SKYLINE_HEIGHT_FRACTION }}
+      >
+        <Skyline mountains={mountains} isFilled />
       </View>
     </View>
   );

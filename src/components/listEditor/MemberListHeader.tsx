@@ -16,7 +16,6 @@ import { useIsCompactLayout } from '@/components/ui/useIsCompactLayout';
 import type { CustomListFormValues } from '@/domain/lists/customListForm';
 import { MAX_CUSTOM_LIST_MEMBER_COUNT } from '@/domain/lists/customPeak';
 import { createSkyline } from '@/domain/lists/skyline';
-import { usePalette } from '@/theme/colors';
 
 import { FormTextField } from './FormTextField';
 import { useDescribeFieldError } from './useDescribeFieldError';
@@ -25,7 +24,6 @@ import type { Member } from './useMembers';
 /** The skyline that the list will have, with its size and what to do next. */
 function SkylinePreview({ members }: { members: readonly Member[] }) {
   const { t } = useTranslation();
-  const palette = usePalette();
   const mountains = useMemo(
     () => createSkyline(members.flatMap(({ peak }) => peak ?? [])),
     [members],
@@ -45,11 +43,7 @@ function SkylinePreview({ members }: { members: readonly Member[] }) {
       </View>
       {hasSkyline && (
         <View aria-hidden className="h-14">
-          <Skyline
-            mountains={mountains}
-            bodyColor={palette.chartUnfilled}
-            shadeColor={palette.chartUnfilledShade}
-          />
+          <Skyline mountains={mountains} />
         </View>
       )}
     </Card>

@@ -10,7 +10,6 @@ import { Contours } from '@/components/ui/Contours';
 import { useIsCompactLayout } from '@/components/ui/useIsCompactLayout';
 import { CATALOG_PEAKS } from '@/domain/catalog/catalog';
 import { createSkyline } from '@/domain/lists/skyline';
-import { usePalette } from '@/theme/colors';
 
 const REGULAR_SIZES = { topPadding: 56, logo: 76, skyline: 112 };
 /** Leaves room for both fields above the buttons. */
@@ -18,7 +17,6 @@ const COMPACT_SIZES = { topPadding: 12, logo: 44, skyline: 48 };
 
 export function OnboardingHero() {
   const { t } = useTranslation();
-  const palette = usePalette();
   const insets = useSafeAreaInsets();
   const sizes = useIsCompactLayout() ? COMPACT_SIZES : REGULAR_SIZES;
   const mountains = useMemo(
@@ -38,11 +36,7 @@ export function OnboardingHero() {
         </AppText>
       </View>
       <View aria-hidden style={{ height: sizes.skyline }}>
-        <Skyline
-          mountains={mountains}
-          bodyColor={palette.chartFilled}
-          shadeColor={palette.chartFilledShade}
-        />
+        <Skyline mountains={mountains} isFilled />
       </View>
     </View>
   );

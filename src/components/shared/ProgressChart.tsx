@@ -11,7 +11,6 @@ import { resolvePeaks } from '@/domain/catalog/catalog';
 import { createSkyline } from '@/domain/lists/skyline';
 import { useIsReduceMotionEnabled } from '@/hooks/device';
 import { usePeaksById } from '@/hooks/peaks';
-import { usePalette } from '@/theme/colors';
 
 import { Skyline } from './Skyline';
 
@@ -41,7 +40,6 @@ export const ProgressChart = memo(function ProgressChart({
   fraction,
   height = 84,
 }: ProgressChartProps) {
-  const palette = usePalette();
   const peaksById = usePeaksById();
   const isReduceMotionEnabled = useIsReduceMotionEnabled();
   const mountains = useMemo(
@@ -64,20 +62,12 @@ export const ProgressChart = memo(function ProgressChart({
   return (
     <View aria-hidden onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       <View style={{ height }}>
-        <Skyline
-          mountains={mountains}
-          bodyColor={palette.chartUnfilled}
-          shadeColor={palette.chartUnfilledShade}
-        />
+        <Skyline mountains={mountains} />
       </View>
       <View className="h-1.5 bg-chartUnfilledShade" />
       <Animated.View style={[FILL_STYLE, fillStyle]}>
         <View style={{ width, height }}>
-          <Skyline
-            mountains={mountains}
-            bodyColor={palette.chartFilled}
-            shadeColor={palette.chartFilledShade}
-          />
+          <Skyline mountains={mountains} isFilled />
         </View>
         <View className="h-1.5 bg-primary" />
       </Animated.View>

@@ -2,17 +2,21 @@ import { Fragment, memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { SKYLINE_HEIGHT, SKYLINE_WIDTH, type SkylineMountain } from '@/domain/lists/skyline';
+import { usePalette } from '@/theme/colors';
 
 import { mergeSkylineLayers } from './skylineLayers';
 
 interface SkylineProps {
   mountains: readonly SkylineMountain[];
-  bodyColor: string;
-  shadeColor: string;
+  /** Draws the mountains in the colours of a climbed list. */
+  isFilled?: boolean;
 }
 
 /** Stretches `mountains` over its parent. */
-export const Skyline = memo(function Skyline({ mountains, bodyColor, shadeColor }: SkylineProps) {
+export const Skyline = memo(function Skyline({ mountains, isFilled = false }: SkylineProps) {
+  const palette = usePalette();
+  const bodyColor = isFilled ? palette.chartFilled : palette.chartUnfilled;
+  const shadeColor = isFilled ? palette.chartFilledShade : palette.chartUnfilledShade;
   return (
     <Svg
       width="100%"
